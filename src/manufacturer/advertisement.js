@@ -7,7 +7,7 @@ const BASE64_PATTERN = /^([A-Za-z0-9+/]{4})*([A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}
 const FOREIGN = { supportStatus: 'foreign' };
 
 function parseServiceData(kind, base64Data) {
-  if (!BASE64_PATTERN.test(base64Data)) return FOREIGN;
+  if (typeof base64Data !== 'string' || !BASE64_PATTERN.test(base64Data)) return FOREIGN;
   const bytes = toByteArray(base64Data);
   if (bytes.length < SERVICE_DATA_BYTES) return FOREIGN;
 
