@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { AppIcon } from '@components/atoms/AppIcon';
+import { AppText } from '@components/atoms/AppText';
+import { Button } from '@components/atoms/Button';
+import { Row } from '@components/atoms/Row';
+import { Spinner } from '@components/atoms/Spinner';
+import { Stack } from '@components/atoms/Stack';
+import { TONE_COLORS } from '@components/atoms/toneColors';
+import { radius, spacing, TOUCH_TARGET } from '@themes/tokens';
+
+/**
+ * An inline notice. `actions` holds Button props; they sit beside a short message and wrap
+ * below a long one.
+ */
+export function Banner({ tone = 'primary', icon, busy, title, message, actions = [] }) {
+  const { colors } = useTheme();
+  const { content, container } = TONE_COLORS[tone];
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[container] }]}>
+      <Row
+        gap="md"
+        align={title && message ? 'flex-start' : 'center'}
+        style={[styles.content, title && message && styles.wideContent]}
+      >
+        {busy ? <Spinner color={content} /> : <AppIcon name={icon} size={22} color={content} />}
+        <Stack fill gap="xs">
+          {title ? (
+            <AppText variant="button" color={content}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText color={content} style={styles.message}>
+              {message}
+            </AppText>
+          ) : null}
+        </Stack>
+      </Row>
+      {actions.length > 0 ? (
+        <Row wrap gap="xs" justify="flex-end" style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} variant="text" color={content} {...action} />
+          ))}
+        </Row>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: TOUCH_TARGET,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radius.md,
+  },
+  content: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.md, paddingRight: spacing.sm },
+  wideContent: { flexBasis: '100%' },
+  message: { fontSize: 14, lineHeight: 20 },
+  actions: { maxWidth: '100%' },
+});

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@components/atoms/Button';
+import { Row } from '@components/atoms/Row';
+
+/** Cancel and submit buttons of the Formik `form` in a Sheet. */
+export function FormButtons({ form, submitLabel, onCancel }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" align="stretch">
+      <Button fill variant="outlined" label={t('cancel')} onPress={onCancel} />
+      <Button fill label={submitLabel} loading={form.isSubmitting} onPress={form.submitForm} />
+    </Row>
+  );
+}

@@ -1,0 +1,50 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '@components/atoms/Row';
+import { spacing } from '@themes/tokens';
+import { useStyles } from './Screen.styles';
+
+/**
+ * The frame of every screen: `toolbar`, a scrolling body, and `footer` buttons within reach of a
+ * thumb. With `scrollable={false}` the child is a list that scrolls by itself.
+ */
+export function Screen({ toolbar, footer, scrollable = true, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+
+  return (
+    <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
+      {toolbar}
+      {scrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={spacing.xxl * 2}
+          keyboardShouldPersistTaps="handled"
+          style={styles.body}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer ? (
+        <Row
+          gap="md"
+          align="stretch"
+          style={[
+            styles.footer,
+            !hasTabBar && styles.raisedFooter,
+            { paddingBottom: bottomInset + spacing.md },
+          ]}
+        >
+          {footer}
+        </Row>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+/**
+ * Translates `error` by its `code` and `details.reason`. The `message` of an error is for
+ * developers and is never shown.
+ */
+export function describeError(t, error) {
+  const { code, details } = error;
+  const keys = [`errorReasons.${details?.reason}`, `errors.${code}`, 'errors.unexpected'];
+  return t(keys, { ns: 'connection', replace: details });
+}
