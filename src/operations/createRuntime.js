@@ -1,0 +1,46 @@
+import { createI18n } from '@i18n/createI18n';
+import { createRepositories } from '@repositories/createRepositories';
+import { createLinkFactory } from '@sessions/createLinkFactory';
+import { createPhoneStatus } from '@sessions/createPhoneStatus';
+import { createSessionManager } from '@sessions/createSessionManager';
+
+/**
+ * Loads the start-up records and builds the state of one app instance. The result is the first
+ * argument of every operation.
+ */
+export async function createRuntime(services) {
+  const repositories = createRepositories(services);
+  await repositories.loadStartupRecords();
+
+  const i18n = createI18n(repositories.settings.get().language);
+  const stopFollowingLanguage = repositories.settings.store.subscribe(() => {
+    const { language } = repositories.settings.get();
+    if (language !== i18n.language) i18n.changeLanguage(language);
+  });
+
+  const phoneStatus = createPhoneStatus(services);
+  const stopPhoneStatus = phoneStatus.start();
+  const linkFactory = createLinkFactory(services);
+  const sessions = createSessionManager({
+    repositories,
+    linkFactory,
+    phoneStore: phoneStatus.store,
+  });
+  sessions.restoreForces();
+
+  async function dispose() {
+    stopFollowingLanguage();
+    stopPhoneStatus();
+    await sessions.dispose();
+  }
+
+  return {
+    services,
+    repositories,
+    i18n,
+    phoneStore: phoneStatus.store,
+    linkFactory,
+    sessions,
+    dispose,
+  };
+}

@@ -1,0 +1,27 @@
+import { LANGUAGES } from '@i18n/languages';
+import { createTable } from './createTable';
+import { hasShape } from './recordShapes';
+
+export const SETTINGS_ID = 'app';
+
+const SETTINGS_SHAPE = { initials: 'string', exportFormat: 'string', appearance: 'string' };
+
+export function createSettingsRepository(database, phoneLanguage) {
+  const table = createTable(database, {
+    recordType: 'settings',
+    defaultValue: {
+      language: phoneLanguage,
+      initials: '',
+      exportFormat: 'pdf',
+      appearance: 'system',
+    },
+    isValid: (settings) => hasShape(settings, SETTINGS_SHAPE) && settings.language in LANGUAGES,
+  });
+
+  return {
+    store: table.store,
+    load: () => table.load(SETTINGS_ID),
+    get: () => table.get(SETTINGS_ID),
+    save: (changes) => table.update(SETTINGS_ID, (settings) => ({ ...settings, ...changes })),
+  };
+}

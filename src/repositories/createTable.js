@@ -1,0 +1,129 @@
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '@domain/AppError';
+
+const FORMAT_VERSION = 1;
+const KEY_PREFIX = 'ferrule';
+const SUCCESSOR_SUFFIX = ':recovered';
+
+/** Returns the value stored as `text`, or undefined when it is not a valid record. */
+function parseRecord(text, isValid) {
+  try {
+    const { formatVersion, value } = JSON.parse(text);
+    return formatVersion === FORMAT_VERSION && isValid(value) ? value : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * The records of one type, one storage key per id. `store` maps each loaded id to its value.
+ *
+ * An unparsable record is reported and left untouched; its id continues under a successor key.
+ */
+export function createTable({ storage, reportProblem }, { recordType, defaultValue, isValid }) {
+  const store = createStore(() => ({}));
+  const prefix = `${KEY_PREFIX}:${recordType}:`;
+  const writableKeys = new Map();
+  const queues = new Map();
+  const removedIds = new Set();
+
+  /** Runs the operations on one id in order, so that no update is lost. */
+  function enqueue(id, operation) {
+    const result = (queues.get(id) ?? Promise.resolve()).then(operation);
+    queues.set(id, Promise.allSettled([result]));
+    return result;
+  }
+
+  function get(id) {
+    return store.getState()[id];
+  }
+
+  function createStorageError(action, id, cause) {
+    return new AppError('storageFailed', `Cannot ${action} recordType=${recordType} id=${id}`, {
+      cause,
+    });
+  }
+
+  async function readRecord(id, key = prefix + id) {
+    const text = await storage.getItem(key);
+    const value = text === null ? defaultValue : parseRecord(text, isValid);
+    if (value === undefined) {
+      const successorValue = await readRecord(id, key + SUCCESSOR_SUFFIX);
+      if (successorValue === defaultValue) reportProblem({ type: 'unreadable', recordType, id });
+      return successorValue;
+    }
+    writableKeys.set(id, key);
+    return value;
+  }
+
+  async function ensureLoaded(id) {
+    if (!writableKeys.has(id)) store.setState({ [id]: await readRecord(id) });
+  }
+
+  /** Never rejects: a record that cannot be read is reported and shown as `defaultValue`. */
+  function load(id) {
+    return enqueue(id, async () => {
+      if (removedIds.has(id)) return defaultValue;
+      try {
+        await ensureLoaded(id);
+      } catch {
+        reportProblem({ type: 'unreadable', recordType, id });
+        store.setState({ [id]: get(id) ?? defaultValue });
+      }
+      return get(id);
+    });
+  }
+
+  function loadAll(allKeys) {
+    const ids = allKeys.filter((key) => key.startsWith(prefix)).map((key) => key.split(':')[2]);
+    return Promise.all([...new Set(ids)].map(load));
+  }
+
+  /**
+   * Writes `getNextValue(value)` and only then publishes it. Returning the same value skips the
+   * write. Rejects with the code `storageFailed`. Has no effect on a removed id.
+   */
+  function update(id, getNextValue) {
+    return enqueue(id, async () => {
+      if (removedIds.has(id)) return;
+      await ensureLoaded(id).catch((cause) => {
+        throw createStorageError('read', id, cause);
+      });
+      const value = getNextValue(get(id));
+      if (value === get(id)) return;
+      const text = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
+      await storage.setItem(writableKeys.get(id), text).catch((cause) => {
+        throw createStorageError('write', id, cause);
+      });
+      store.setState({ [id]: value });
+    });
+  }
+
+  /** For data read from a device: a failed write is reported, and the value is still published. */
+  async function updateCache(id, getNextValue) {
+    try {
+      await update(id, getNextValue);
+    } catch (error) {
+      if (error.code !== 'storageFailed') throw error;
+      reportProblem({ type: 'writeFailed', recordType, id });
+      store.setState({ [id]: getNextValue(get(id) ?? defaultValue) });
+    }
+  }
+
+  function remove(id) {
+    return enqueue(id, async () => {
+      try {
+        const keys = (await storage.getAllKeys()).filter((key) =>
+          `${key}:`.startsWith(`${prefix}${id}:`),
+        );
+        for (const key of keys) await storage.removeItem(key);
+      } catch (cause) {
+        throw createStorageError('remove', id, cause);
+      }
+      removedIds.add(id);
+      store.setState(({ [id]: removedValue, ...otherValues }) => otherValues, true);
+    });
+  }
+
+  return { store, get, load, loadAll, update, updateCache, remove };
+}

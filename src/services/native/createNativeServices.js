@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { useKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { appState } from './appState';
+import { checkBluetoothPermission, getBleManager, requestBluetoothPermission } from './bluetooth';
+import { files } from './files';
+import { createNetwork } from './network';
+import { printToPdf } from './print';
+import { secureStorage } from './secureStorage';
+import { shareFile } from './share';
+import { systemSettings } from './systemSettings';
+
+/** Everything that touches the phone or the outside. */
+export function createNativeServices() {
+  SplashScreen.preventAutoHideAsync();
+  return {
+    appState,
+    appVersion: Constants.expoConfig.version,
+    checkBluetoothPermission,
+    createUuid: randomUUID,
+    fetch: (url, options) => globalThis.fetch(url, options),
+    files,
+    getBleManager,
+    getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
+    hideSplashScreen: SplashScreen.hide,
+    network: createNetwork(),
+    printToPdf,
+    requestBluetoothPermission,
+    secureStorage,
+    shareFile,
+    storage: AsyncStorage,
+    systemSettings,
+    useKeepAwake,
+  };
+}

@@ -1,0 +1,28 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Paths are relative to the document directory, whose location changes with each iOS update.
+
+function getFile(path) {
+  return new File(Paths.document, path);
+}
+
+function prepareFile(path) {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function deleteIfPresent(entry) {
+  if (entry.exists) entry.delete();
+}
+
+export const files = {
+  getUri: (path) => getFile(path).uri,
+  hasFile: async (path) => getFile(path).exists,
+  writeText: async (path, text) => prepareFile(path).write(text),
+  /** Moves the file at the absolute `sourceUri` to `path`. */
+  importFile: async (sourceUri, path) =>
+    new File(sourceUri).move(prepareFile(path), { overwrite: true }),
+  deleteFile: async (path) => deleteIfPresent(getFile(path)),
+  deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+};

@@ -1,0 +1,9 @@
+import { printToFileAsync } from 'expo-print';
+
+const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
+
+/** Renders `html` to a temporary A4 PDF and resolves to its URI. */
+export async function printToPdf(html) {
+  const { uri } = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS });
+  return uri;
+}

@@ -1,0 +1,142 @@
+import { DeviceLinkError } from '@services/deviceLink';
+import { isActive } from './sessionState';
+
+const RETRY_DELAYS_MS = [0, 1000, 2000, 4000, 5000];
+// A connection that fails sooner than this continues the previous backoff.
+const STABLE_CONNECTION_MS = 10_000;
+const LOST_CODES = ['timeout', 'unreachable', 'invalidResponse'];
+const HARMLESS_CODES = ['conflict', 'pairingFailed', 'unsupportedMethod'];
+
+/**
+ * The state machine of one session: idle, connecting, connected, lost and failed. It owns at most
+ * one link, and opens a new one for each attempt.
+ *
+ * `hooks.openLink({ isAutomatic })` resolves to `{ link, listeners }`, and
+ * `hooks.synchronize(link, identity)` reads the device's state before the session is connected.
+ */
+export function createConnection({ slice, phoneStore, hooks }) {
+  let link = null;
+  let attempt = null;
+  let attemptNumber = 0;
+  let linkClosed = Promise.resolve();
+  let retryTimer = null;
+  let retryCount = 0;
+
+  /** Closes the link and cancels the attempt in progress. */
+  function leaveConnection(changes) {
+    clearTimeout(retryTimer);
+    attemptNumber += 1;
+    attempt = null;
+    const closingLink = link;
+    link = null;
+    if (closingLink) linkClosed = closingLink.closeConnection();
+    hooks.onInterrupted();
+    slice.set({ connectedAt: null, ...changes });
+  }
+
+  function scheduleRetry() {
+    clearTimeout(retryTimer);
+    const delayMs = RETRY_DELAYS_MS[Math.min(retryCount, RETRY_DELAYS_MS.length - 1)];
+    retryCount += 1;
+    retryTimer = setTimeout(retryIfLost, delayMs);
+  }
+
+  function retryIfLost() {
+    if (slice.get().state !== 'lost' || attempt || !phoneStore.getState().isForeground) return;
+    // The outcome is in the session state.
+    startAttempt({ isAutomatic: true }).catch(() => {});
+  }
+
+  function handleFailure(error) {
+    const { connectedAt, lostAt } = slice.get();
+    if (connectedAt !== null && Date.now() - connectedAt > STABLE_CONNECTION_MS) retryCount = 0;
+    const isLost = LOST_CODES.includes(error.code);
+    leaveConnection({
+      state: isLost ? 'lost' : 'failed',
+      error,
+      lostAt: isLost ? (lostAt ?? Date.now()) : null,
+    });
+    if (isLost) scheduleRetry();
+  }
+
+  function attachLink({ link: newLink, listeners }) {
+    link = newLink;
+    listeners.onSessionOpen = hooks.onSessionOpen;
+    listeners.onDisconnect = (error) => {
+      if (link === newLink && slice.get().state === 'connected') handleFailure(error);
+    };
+  }
+
+  async function runAttempt({ isAutomatic, verifiedLink }) {
+    const ownAttemptNumber = attemptNumber;
+    function throwIfCancelled() {
+      if (ownAttemptNumber !== attemptNumber)
+        throw new DeviceLinkError('unreachable', 'Connection attempt cancelled');
+    }
+
+    try {
+      if (verifiedLink) {
+        attachLink(verifiedLink);
+      } else {
+        await linkClosed;
+        throwIfCancelled();
+        const openedLink = await hooks.openLink({ isAutomatic });
+        throwIfCancelled();
+        attachLink(openedLink);
+      }
+      const identity = verifiedLink?.identity ?? (await link.connect());
+      throwIfCancelled();
+      await hooks.synchronize(link, identity);
+      throwIfCancelled();
+    } catch (error) {
+      if (ownAttemptNumber === attemptNumber) handleFailure(error);
+      throw error;
+    }
+    attempt = null;
+    const now = Date.now();
+    slice.set({ state: 'connected', error: null, connectedAt: now, lastSeenAt: now, lostAt: null });
+  }
+
+  function startAttempt(options) {
+    clearTimeout(retryTimer);
+    attempt = runAttempt(options);
+    return attempt;
+  }
+
+  /**
+   * Resolves once connected and rejects when this attempt fails. `verifiedLink` is a connected
+   * `{ link, listeners, identity }` to take over, which spares a second Bluetooth set-up.
+   */
+  async function connect(verifiedLink) {
+    if (slice.get().state === 'connected') return;
+    if (!isActive(slice.get())) hooks.reserveSlot();
+    retryCount = 0;
+    slice.set({ state: 'connecting', error: null });
+    await (attempt ?? startAttempt({ isAutomatic: false, verifiedLink }));
+  }
+
+  function disconnect() {
+    leaveConnection({ state: 'idle', error: null, lostAt: null });
+    return linkClosed;
+  }
+
+  /** Runs `operation(link)`, and moves the session to lost or failed when the link fails. */
+  async function request(operation) {
+    if (slice.get().state !== 'connected') {
+      throw new DeviceLinkError('unreachable', `Request not sent in state=${slice.get().state}`);
+    }
+    const requestLink = link;
+    try {
+      const result = await operation(requestLink);
+      slice.set({ lastSeenAt: Date.now() });
+      return result;
+    } catch (error) {
+      const isLinkFailure =
+        error instanceof DeviceLinkError && !HARMLESS_CODES.includes(error.code);
+      if (isLinkFailure && requestLink === link) handleFailure(error);
+      throw error;
+    }
+  }
+
+  return { connect, disconnect, request, retryIfLost };
+}

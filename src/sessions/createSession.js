@@ -1,0 +1,117 @@
+import { hasCapability } from '@manufacturer/models';
+import { createConnection } from './createConnection';
+import { createForceRecords } from './createForceRecords';
+import { createLinkOpener } from './createLinkOpener';
+import { createOutputWriter } from './createOutputWriter';
+import { createPointReader } from './createPointReader';
+import { createReadingTracker } from './createReadingTracker';
+import { createWriteGate } from './createWriteGate';
+import { startUpkeep } from './startUpkeep';
+import { startPolling } from './startPolling';
+
+/** Everything that the app does with one saved device. */
+export function createSession({
+  deviceId,
+  slice,
+  repositories,
+  linkFactory,
+  phoneStore,
+  reserveSlot,
+}) {
+  const { devices, points } = repositories;
+  const hasPoints = hasCapability(devices.get(deviceId).model, 'points');
+  const writeGate = createWriteGate();
+  const forceRecords = createForceRecords({ deviceId, slice, repository: repositories.forces });
+  const readingTracker = createReadingTracker({
+    deviceId,
+    slice,
+    repository: repositories.readings,
+  });
+  const pointReader = createPointReader({
+    deviceId,
+    slice,
+    pointRepository: points,
+    readingTracker,
+    forceRecords,
+    writeGate,
+  });
+  const linkOpener = createLinkOpener({ deviceId, slice, repositories, linkFactory, forceRecords });
+  let fullReadAt = 0;
+
+  async function readAllPoints(link) {
+    fullReadAt = Date.now();
+    await pointReader.readPoints(link);
+  }
+
+  async function synchronize(link, { firmware }) {
+    linkOpener.rememberSessionId(link.getSessionId());
+    fullReadAt = Date.now();
+    if (hasPoints) {
+      await points.saveLayout(deviceId, await link.listPoints());
+      await readAllPoints(link);
+    }
+    await devices.updateCache(deviceId, (device) =>
+      device.firmware === firmware ? device : { ...device, firmware },
+    );
+  }
+
+  const connection = createConnection({
+    slice,
+    phoneStore,
+    hooks: {
+      reserveSlot,
+      synchronize,
+      openLink: linkOpener.openLink,
+      onSessionOpen: linkOpener.handleSessionOpen,
+      onInterrupted: forceRecords.markAllUnknown,
+    },
+  });
+
+  async function saveLastSeen() {
+    const { lastSeenAt } = slice.get();
+    if (lastSeenAt === null) return;
+    await devices.updateCache(deviceId, (device) =>
+      device.lastSeenAt === lastSeenAt ? device : { ...device, lastSeenAt },
+    );
+  }
+
+  const upkeep = startUpkeep({
+    slice,
+    phoneStore,
+    connection,
+    saveTasks: hasPoints ? [readingTracker.saveReadings, saveLastSeen] : [saveLastSeen],
+    // Polling one point does not reveal the module's other forces, so it does not count as a check.
+    getLastCheckTime: () => (hasPoints ? fullReadAt : slice.get().lastSeenAt),
+    checkStatus: (link) => {
+      fullReadAt = Date.now();
+      return hasPoints ? pointReader.readForces(link) : link.getStatus();
+    },
+    onResume: readingTracker.refreshStaleness,
+  });
+
+  async function disconnect() {
+    await Promise.all([connection.disconnect(), upkeep.saveAll()]);
+  }
+
+  function dispose() {
+    upkeep.stop();
+    readingTracker.dispose();
+    return connection.disconnect();
+  }
+
+  return {
+    ...createOutputWriter({ slice, connection, forceRecords, writeGate, pointReader }),
+    getState: slice.get,
+    connect: connection.connect,
+    request: connection.request,
+    startPolling: (task, intervalMs) => startPolling({ slice, phoneStore }, task, intervalMs),
+    readPoints: () => connection.request(readAllPoints),
+    readPoint: (channel) => connection.request((link) => pointReader.readPoint(link, channel)),
+    loadReadings: readingTracker.loadReadings,
+    saveReadings: readingTracker.saveReadings,
+    markForcesPrompted: forceRecords.markAllPrompted,
+    dismissEndedForces: () => slice.set({ endedForces: [] }),
+    disconnect,
+    dispose,
+  };
+}
