@@ -1,0 +1,12 @@
+const { name, slug, scheme, version, userInterfaceStyle } = require('../app.json').expo;
+
+// The same slug and scheme let the app's development build open this project.
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/images/icon.png' },
+};

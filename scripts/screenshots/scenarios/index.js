@@ -1,0 +1,20 @@
+import * as catalog from './catalog';
+import * as dashboard from './dashboard';
+import * as devices from './devices';
+import * as events from './events';
+import * as points from './points';
+import * as report from './report';
+import * as schedule from './schedule';
+import * as wifi from './wifi';
+
+/** Each scenario takes the driver of openPreview plus `capture(name)`, from a fresh install. */
+export const SCENARIOS = {
+  ...devices,
+  ...points,
+  ...report,
+  ...dashboard,
+  ...wifi,
+  ...schedule,
+  ...events,
+  ...catalog,
+};

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { Stack } from '@components/atoms/Stack';
+import { Banner } from '@components/molecules/Banner';
+import { useRuntime } from '@context/RuntimeContext';
+import { selectOwnForces } from '@domain/forces';
+import { useSessionState } from '@hooks/useDeviceSession';
+import { useDevice } from '@hooks/useDevices';
+import { getSessionRoute } from '@screens/Session/getSessionRoute';
+import { useStyles } from './DevicesScreen.styles';
+import { StorageProblemBanner } from './StorageProblemBanner';
+
+function selectNotifiedIds(sessionsById) {
+  return Object.keys(sessionsById).filter((deviceId) => {
+    const { forces, endedForces } = sessionsById[deviceId];
+    return selectOwnForces(forces).length > 0 || endedForces.length > 0;
+  });
+}
+
+function ForceNotice({ deviceId }) {
+  const { t } = useTranslation('forcing');
+  const navigation = useNavigation();
+  const device = useDevice(deviceId);
+  const { forcedCount, endedCount, isUnknown } = useSessionState(
+    deviceId,
+    ({ forces, endedForces }) => ({
+      forcedCount: selectOwnForces(forces).length,
+      endedCount: endedForces.length,
+      isUnknown: selectOwnForces(forces).some(({ state }) => state === 'unknown'),
+    }),
+  );
+  if (!device) return null;
+
+  const { name } = device;
+  const actions = [
+    { label: t('review'), onPress: () => navigation.navigate(...getSessionRoute(device)) },
+  ];
+  const forcedMessage = [
+    t('forcedOnDevice', { count: forcedCount, name }),
+    isUnknown && t('unknown'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <>
+      {forcedCount > 0 ? (
+        <Banner tone="warning" icon="hand-back-right" message={forcedMessage} actions={actions} />
+      ) : null}
+      {endedCount > 0 ? (
+        <Banner
+          icon="timer-check-outline"
+          message={t('endedOnDevice', { count: endedCount, name })}
+          actions={actions}
+        />
+      ) : null}
+    </>
+  );
+}
+
+/** The banners above the device list. */
+export function DeviceNotices() {
+  const styles = useStyles();
+  const deviceIds = useStore(useRuntime().sessions.store, useShallow(selectNotifiedIds));
+  return (
+    <>
+      {deviceIds.map((deviceId) => (
+        <Stack key={deviceId} gap="md" style={styles.notice}>
+          <ForceNotice deviceId={deviceId} />
+        </Stack>
+      ))}
+      <StorageProblemBanner style={styles.notice} />
+    </>
+  );
+}

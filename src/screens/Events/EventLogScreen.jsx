@@ -1,0 +1,3 @@
+export function EventLogScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhotoRecognitionScreen() {
+  return null;
+}

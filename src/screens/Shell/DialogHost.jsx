@@ -1,0 +1,53 @@
+import { useContext } from 'react';
+import { useStore } from 'zustand';
+import { AppText } from '@components/atoms/AppText';
+import { Button } from '@components/atoms/Button';
+import { Stack } from '@components/atoms/Stack';
+import { ListGroup } from '@components/molecules/ListGroup';
+import { ListRow } from '@components/molecules/ListRow';
+import { Sheet } from '@components/organisms/Sheet';
+import { DialogContext } from '@context/DialogContext';
+
+function DialogItem({ value, detail, onAnswer, ...rowProps }) {
+  const right = detail ? <AppText variant="value">{detail}</AppText> : null;
+  return (
+    <ListRow
+      right={right}
+      onPress={value === undefined ? undefined : () => onAnswer(value)}
+      {...rowProps}
+    />
+  );
+}
+
+/** Shows the first question of the dialog queue; see useDialogs. */
+export function DialogHost() {
+  const dialog = useStore(useContext(DialogContext).store, ({ dialogs }) => dialogs[0]);
+  if (!dialog) return null;
+
+  const { id, answer, items = [], actions = [], ...sheetProps } = dialog;
+  const buttons = actions.map(({ value, ...buttonProps }) => (
+    <Button key={buttonProps.label} onPress={() => answer(value)} {...buttonProps} />
+  ));
+  return (
+    <Sheet
+      key={id}
+      onDismiss={() => answer(null)}
+      footer={
+        buttons.length > 0 ? (
+          <Stack fill gap="sm">
+            {buttons}
+          </Stack>
+        ) : null
+      }
+      {...sheetProps}
+    >
+      {items.length > 0 ? (
+        <ListGroup>
+          {items.map((item, index) => (
+            <DialogItem key={index} onAnswer={answer} {...item} />
+          ))}
+        </ListGroup>
+      ) : null}
+    </Sheet>
+  );
+}
