@@ -41,6 +41,13 @@ export function createPointText(t, { formatNumber }) {
     return parts.filter(Boolean).join(' · ');
   }
 
+  /** For example "0.1 × 500 − 5 = 45.0 °C". */
+  function formatFormula(point, rawValue) {
+    const product = `${formatNumber(point.coefA)} × ${formatNumber(rawValue)}`;
+    const offset = `${point.coefB < 0 ? '−' : '+'} ${formatNumber(Math.abs(point.coefB))}`;
+    return `${product} ${offset} = ${formatValueWithUnit(point, rawValue)}`;
+  }
+
   function formatFault(fault) {
     return t([`points:faults.${fault}`, 'points:faults.other']);
   }
@@ -55,6 +62,7 @@ export function createPointText(t, { formatNumber }) {
     formatRange,
     formatElectrical,
     formatRaw,
+    formatFormula,
     formatFault,
     formatSignal,
   };

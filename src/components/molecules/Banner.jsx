@@ -13,11 +13,11 @@ import { radius, spacing, TOUCH_TARGET } from '@themes/tokens';
  * An inline notice. `actions` holds Button props; they sit beside a short message and wrap
  * below a long one.
  */
-export function Banner({ tone = 'primary', icon, busy, title, message, actions = [] }) {
+export function Banner({ tone = 'primary', icon, busy, title, message, actions = [], style }) {
   const { colors } = useTheme();
   const { content, container } = TONE_COLORS[tone];
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[container] }]}>
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[container] }, style]}>
       <Row
         gap="md"
         align={title && message ? 'flex-start' : 'center'}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@components/molecules/Banner';
 import { useRuntime } from '@context/RuntimeContext';
@@ -19,14 +18,13 @@ export function StorageProblemBanner({ style }) {
   }
 
   return (
-    <View style={style}>
-      <Banner
-        tone="error"
-        icon="database-alert-outline"
-        title={t('storage.title')}
-        message={[...new Set(problems.map(describeProblem))].join('\n')}
-        actions={[{ label: t('common:dismiss'), onPress: () => problemStore.setState({}, true) }]}
-      />
-    </View>
+    <Banner
+      style={style}
+      tone="error"
+      icon="database-alert-outline"
+      title={t('storage.title')}
+      message={[...new Set(problems.map(describeProblem))].join('\n')}
+      actions={[{ label: t('common:dismiss'), onPress: () => problemStore.setState({}, true) }]}
+    />
   );
 }

@@ -12,7 +12,7 @@ import { useRecoveryActions } from './useRecoveryActions';
  * Says why a device is not usable and offers the next step; renders nothing while it is. With
  * `requiresIp`, a Bluetooth session counts as not usable.
  */
-export function ConnectionBanner({ deviceId, requiresIp }) {
+export function ConnectionBanner({ deviceId, requiresIp, style }) {
   const { t } = useTranslation('connection');
   const device = useDevice(deviceId);
   const { state, error } = useSessionState(deviceId, (session) => ({
@@ -52,7 +52,7 @@ export function ConnectionBanner({ deviceId, requiresIp }) {
   return (
     <>
       {state !== 'connected' || networkProblem ? (
-        <Banner actions={actions} {...getBannerProps()} />
+        <Banner actions={actions} style={style} {...getBannerProps()} />
       ) : null}
       {isPasswordSheetOpen ? (
         <ChangePasswordSheet device={device} onClose={() => setIsPasswordSheetOpen(false)} />
