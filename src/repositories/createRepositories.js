@@ -19,9 +19,11 @@ export function createRepositories({ storage, secureStorage, getLanguageCodes })
     problemStore.setState({ [Object.values(problem).join(':')]: problem });
   }
 
-  const database = { storage, reportProblem };
+  const deletedIds = new Set();
+  const database = { storage, reportProblem, deletedIds };
   const settings = createSettingsRepository(database, selectLanguage(getLanguageCodes()));
   const devices = createDeviceRepository(database);
+  const forces = createForceRepository(database);
   const deviceData = {
     widgets: createWidgetRepository(database),
     schedules: createScheduleRepository(database),
@@ -30,29 +32,36 @@ export function createRepositories({ storage, secureStorage, getLanguageCodes })
     readings: createReadingRepository(database),
     points: createPointRepository(database),
     passwords: createPasswordRepository(secureStorage),
-    forces: createForceRepository(database),
   };
 
   /** Everything else loads on demand, so that start-up does not grow with a device's data. */
   async function loadStartupRecords() {
     const allKeys = await storage.getAllKeys();
-    await Promise.all([
-      settings.load(),
-      devices.loadAll(allKeys),
-      deviceData.forces.loadAll(allKeys),
-    ]);
+    await Promise.all([settings.load(), devices.loadAll(allKeys), forces.loadAll(allKeys)]);
   }
 
-  /** The device record goes last: an interrupted deletion can be repeated and leaves no orphan. */
+  /**
+   * The device record goes after its data, so that an interrupted deletion can be repeated, and
+   * before its forces, so that a device that is still saved never loses them.
+   */
   async function removeDevice(deviceId) {
-    for (const repository of [...Object.values(deviceData), devices])
-      await repository.remove(deviceId);
+    deletedIds.add(deviceId);
+    try {
+      for (const repository of [...Object.values(deviceData), devices])
+        await repository.remove(deviceId);
+    } catch (error) {
+      deletedIds.delete(deviceId);
+      throw error;
+    }
+    // The force records of an unsaved device are ignored, so a failure here has no effect.
+    await Promise.allSettled([forces.remove(deviceId)]);
   }
 
   return {
     ...deviceData,
     settings,
     devices,
+    forces,
     downloads: createDownloadRepository(database),
     problemStore,
     loadStartupRecords,

@@ -19,13 +19,16 @@ function parseRecord(text, isValid) {
  * The records of one type, one storage key per id. `store` maps each loaded id to its value.
  *
  * An unparsable record is reported and left untouched; its id continues under a successor key.
+ * An id in `database.deletedIds` is neither read nor written, so late work leaves no orphan.
  */
-export function createTable({ storage, reportProblem }, { recordType, defaultValue, isValid }) {
+export function createTable(database, { recordType, defaultValue, isValid }) {
+  const { storage, reportProblem, deletedIds } = database;
   const store = createStore(() => ({}));
   const prefix = `${KEY_PREFIX}:${recordType}:`;
   const writableKeys = new Map();
   const queues = new Map();
-  const removedIds = new Set();
+  /** Ids whose published value is newer than the stored one, after a failed `updateCache`. */
+  const unsavedIds = new Set();
 
   /** Runs the operations on one id in order, so that no update is lost. */
   function enqueue(id, operation) {
@@ -57,13 +60,17 @@ export function createTable({ storage, reportProblem }, { recordType, defaultVal
   }
 
   async function ensureLoaded(id) {
-    if (!writableKeys.has(id)) store.setState({ [id]: await readRecord(id) });
+    if (writableKeys.has(id)) return;
+    const value = await readRecord(id).catch((cause) => {
+      throw createStorageError('read', id, cause);
+    });
+    store.setState({ [id]: value });
   }
 
   /** Never rejects: a record that cannot be read is reported and shown as `defaultValue`. */
   function load(id) {
     return enqueue(id, async () => {
-      if (removedIds.has(id)) return defaultValue;
+      if (deletedIds.has(id)) return defaultValue;
       try {
         await ensureLoaded(id);
       } catch {
@@ -79,35 +86,39 @@ export function createTable({ storage, reportProblem }, { recordType, defaultVal
     return Promise.all([...new Set(ids)].map(load));
   }
 
+  async function writeRecord(id, getNextValue) {
+    if (deletedIds.has(id)) return;
+    await ensureLoaded(id);
+    const value = getNextValue(get(id));
+    if (value === get(id) && !unsavedIds.has(id)) return;
+    const text = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
+    await storage.setItem(writableKeys.get(id), text).catch((cause) => {
+      throw createStorageError('write', id, cause);
+    });
+    unsavedIds.delete(id);
+    store.setState({ [id]: value });
+  }
+
   /**
-   * Writes `getNextValue(value)` and only then publishes it. Returning the same value skips the
-   * write. Rejects with the code `storageFailed`. Has no effect on a removed id.
+   * Writes `getNextValue(value)` and only then publishes it. Returning the stored value skips the
+   * write. Rejects with the code `storageFailed`.
    */
   function update(id, getNextValue) {
-    return enqueue(id, async () => {
-      if (removedIds.has(id)) return;
-      await ensureLoaded(id).catch((cause) => {
-        throw createStorageError('read', id, cause);
-      });
-      const value = getNextValue(get(id));
-      if (value === get(id)) return;
-      const text = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
-      await storage.setItem(writableKeys.get(id), text).catch((cause) => {
-        throw createStorageError('write', id, cause);
-      });
-      store.setState({ [id]: value });
-    });
+    return enqueue(id, () => writeRecord(id, getNextValue));
   }
 
   /** For data read from a device: a failed write is reported, and the value is still published. */
-  async function updateCache(id, getNextValue) {
-    try {
-      await update(id, getNextValue);
-    } catch (error) {
-      if (error.code !== 'storageFailed') throw error;
-      reportProblem({ type: 'writeFailed', recordType, id });
-      store.setState({ [id]: getNextValue(get(id) ?? defaultValue) });
-    }
+  function updateCache(id, getNextValue) {
+    return enqueue(id, async () => {
+      try {
+        await writeRecord(id, getNextValue);
+      } catch (error) {
+        if (error.code !== 'storageFailed') throw error;
+        if (!unsavedIds.has(id)) reportProblem({ type: 'writeFailed', recordType, id });
+        unsavedIds.add(id);
+        store.setState({ [id]: getNextValue(get(id) ?? defaultValue) });
+      }
+    });
   }
 
   function remove(id) {
@@ -120,7 +131,8 @@ export function createTable({ storage, reportProblem }, { recordType, defaultVal
       } catch (cause) {
         throw createStorageError('remove', id, cause);
       }
-      removedIds.add(id);
+      writableKeys.delete(id);
+      unsavedIds.delete(id);
       store.setState(({ [id]: removedValue, ...otherValues }) => otherValues, true);
     });
   }
