@@ -13,9 +13,9 @@
 export const FORCE_DURATIONS_SECONDS = [900, 3600, null];
 
 // Two reports of one force differ by the request latency.
-const CONFIRMED_EXPIRY_TOLERANCE_MS = 30_000;
+const SETTLED_EXPIRY_TOLERANCE_MS = 30_000;
 // A force without a response can be delivered until its protocol session expires, after 300 s.
-const UNCONFIRMED_EXPIRY_TOLERANCE_MS = 330_000;
+const UNSETTLED_EXPIRY_TOLERANCE_MS = 330_000;
 
 function calculateExpiry(seconds, now) {
   return seconds === null ? null : now + seconds * 1000;
@@ -36,7 +36,7 @@ function listOwnCandidates(record) {
 function getEndReason(record, now) {
   if (!record?.isOwn || record.unsettledWrite === 'release') return null;
   const hasExpired =
-    record.expiresAt !== null && record.expiresAt <= now + CONFIRMED_EXPIRY_TOLERANCE_MS;
+    record.expiresAt !== null && record.expiresAt <= now + SETTLED_EXPIRY_TOLERANCE_MS;
   if (hasExpired) return 'expired';
   return record.unsettledWrite === 'force' ? 'notApplied' : 'cleared';
 }
@@ -61,7 +61,9 @@ export function createPendingForce(
 /**
  * Reconciles `record` (or undefined) with `deviceForce`, the device's report for `channel` (or
  * null). Returns the next record or null, and `endReason` when this phone's force ended without a
- * release from this phone.
+ * release from this phone: expired, notApplied, cleared or replaced.
+ *
+ * The device does not report who set a force, so ownership follows from its value and its expiry.
  */
 export function settleForce({ channel, record, deviceForce, now }) {
   if (!deviceForce) return { record: null, endReason: getEndReason(record, now) };
@@ -70,20 +72,26 @@ export function settleForce({ channel, record, deviceForce, now }) {
     rawValue: deviceForce.rawValue,
     expiresAt: calculateExpiry(deviceForce.remainingSeconds, now),
   };
-  const isUnchanged = record && isSameForce(record, reportedForce, CONFIRMED_EXPIRY_TOLERANCE_MS);
-  if (isUnchanged && record.state === 'confirmed') return { record, endReason: null };
+  const isUnchanged =
+    record &&
+    !record.unsettledWrite &&
+    isSameForce(record, reportedForce, SETTLED_EXPIRY_TOLERANCE_MS);
+  if (isUnchanged) {
+    const isConfirmed = record.state === 'confirmed';
+    return { record: isConfirmed ? record : { ...record, state: 'confirmed' }, endReason: null };
+  }
 
-  const toleranceMs =
-    record?.state === 'confirmed' ? CONFIRMED_EXPIRY_TOLERANCE_MS : UNCONFIRMED_EXPIRY_TOLERANCE_MS;
+  const toleranceMs = record?.unsettledWrite
+    ? UNSETTLED_EXPIRY_TOLERANCE_MS
+    : SETTLED_EXPIRY_TOLERANCE_MS;
   const isOwn = listOwnCandidates(record).some((candidate) =>
     isSameForce(candidate, reportedForce, toleranceMs),
   );
   return {
     record: {
       channel,
-      rawValue: reportedForce.rawValue,
+      ...reportedForce,
       state: 'confirmed',
-      expiresAt: isUnchanged ? record.expiresAt : reportedForce.expiresAt,
       isOwn,
       unsettledWrite: null,
       earlierForces: [],

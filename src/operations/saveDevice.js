@@ -1,4 +1,5 @@
 import { DEFAULT_PORT, getDefaultDeviceName } from '@domain/devices';
+import { isActive } from '@sessions/sessionState';
 import { verifyEndpoint } from './verifyEndpoint';
 
 function createDeviceRecord(id, { model, serial, kind }) {
@@ -33,6 +34,25 @@ async function storeDevice({ services, repositories }, { identity, endpoint, nam
   return device.id;
 }
 
+/** The outcome, the session limit included, is shown by the device's screens. */
+function startSession(session, verifiedLink) {
+  session.connect(verifiedLink).catch(() => {});
+}
+
+/** The phone has one Bluetooth connection per device, so its session is closed for the test. */
+async function verifyExclusively(runtime, { device, endpoint, options }) {
+  const isSharingConnection = endpoint.transport === 'ble' && device?.transport === 'ble';
+  const session = isSharingConnection ? runtime.sessions.getSession(device.id) : null;
+  const wasActive = session !== null && isActive(session.getState());
+  await session?.disconnect();
+  try {
+    return await verifyEndpoint(runtime, endpoint, options);
+  } catch (error) {
+    if (wasActive) startSession(session);
+    throw error;
+  }
+}
+
 /**
  * Tests `endpoint`, then saves the device and starts its session if a slot is free. A serial that
  * is already saved updates that record and keeps its data. Resolves to the device id.
@@ -45,15 +65,10 @@ export async function saveDevice(runtime, { endpoint, name, password, expectedSe
   const storedPassword = expectedDevice?.passwordSet
     ? await repositories.passwords.get(expectedDevice.id)
     : undefined;
-  if (endpoint.transport === 'ble' && expectedDevice?.transport === 'ble') {
-    // The phone has one Bluetooth connection per device, and the test needs it.
-    await sessions.getSession(expectedDevice.id).disconnect();
-  }
-
-  const verifiedLink = await verifyEndpoint(runtime, endpoint, {
-    password: password || storedPassword,
-    expectedSerial,
-    signal,
+  const verifiedLink = await verifyExclusively(runtime, {
+    device: expectedDevice,
+    endpoint,
+    options: { password: password || storedPassword, expectedSerial, signal },
   });
   const { identity, link } = verifiedLink;
   const isNewDevice = !repositories.devices.findBySerial(identity.serial);
@@ -69,7 +84,6 @@ export async function saveDevice(runtime, { endpoint, name, password, expectedSe
   const session = sessions.getSession(deviceId);
   const canHandOver = isNewDevice && sessions.hasFreeSlot();
   if (!canHandOver) await Promise.all([link.closeConnection(), session.disconnect()]);
-  // The outcome, the session limit included, is shown by the device's screens.
-  session.connect(canHandOver ? verifiedLink : undefined).catch(() => {});
+  startSession(session, canHandOver ? verifiedLink : undefined);
   return deviceId;
 }

@@ -1,3 +1,5 @@
+import { DeviceLinkError } from '@services/deviceLink';
+
 function waitUntilActive(appState) {
   return new Promise((resolve) => {
     if (appState.getState() === 'active') return resolve();
@@ -10,6 +12,7 @@ function waitUntilActive(appState) {
 }
 
 async function connectLink(linkFactory, endpoint, { signal, ...linkOptions }) {
+  if (signal?.aborted) throw new DeviceLinkError('unreachable', 'The connection test was aborted');
   const { link, listeners } = linkFactory.createLink(endpoint, linkOptions);
   const closeLink = () => link.closeConnection();
   signal?.addEventListener('abort', closeLink);

@@ -11,8 +11,12 @@ const HARMLESS_CODES = ['conflict', 'pairingFailed', 'unsupportedMethod'];
  * The state machine of one session: idle, connecting, connected, lost and failed. It owns at most
  * one link, and opens a new one for each attempt.
  *
- * `hooks.openLink({ isAutomatic })` resolves to `{ link, listeners }`, and
- * `hooks.synchronize(link, identity)` reads the device's state before the session is connected.
+ * `hooks`:
+ *   reserveSlot()                              throws at the session limit
+ *   openLink({ isAutomatic, previousError })   resolves to an unconnected `{ link, listeners }`
+ *   onSessionOpen(sessionId)                   awaited before a new protocol session is used
+ *   synchronize(link, identity)                reads the device before the state is connected
+ *   onInterrupted()                            the device's state is no longer known
  */
 export function createConnection({ slice, phoneStore, hooks }) {
   let link = null;
@@ -21,6 +25,7 @@ export function createConnection({ slice, phoneStore, hooks }) {
   let linkClosed = Promise.resolve();
   let retryTimer = null;
   let retryCount = 0;
+  let isDisposed = false;
 
   /** Closes the link and cancels the attempt in progress. */
   function leaveConnection(changes) {
@@ -42,9 +47,10 @@ export function createConnection({ slice, phoneStore, hooks }) {
   }
 
   function retryIfLost() {
-    if (slice.get().state !== 'lost' || attempt || !phoneStore.getState().isForeground) return;
+    const { state, error } = slice.get();
+    if (state !== 'lost' || attempt || !phoneStore.getState().isForeground) return;
     // The outcome is in the session state.
-    startAttempt({ isAutomatic: true }).catch(() => {});
+    startAttempt({ isAutomatic: true, previousError: error }).catch(() => {});
   }
 
   function handleFailure(error) {
@@ -63,11 +69,11 @@ export function createConnection({ slice, phoneStore, hooks }) {
     link = newLink;
     listeners.onSessionOpen = hooks.onSessionOpen;
     listeners.onDisconnect = (error) => {
-      if (link === newLink && slice.get().state === 'connected') handleFailure(error);
+      if (link === newLink) handleFailure(error);
     };
   }
 
-  async function runAttempt({ isAutomatic, verifiedLink }) {
+  async function runAttempt({ verifiedLink, ...linkOptions }) {
     const ownAttemptNumber = attemptNumber;
     function throwIfCancelled() {
       if (ownAttemptNumber !== attemptNumber)
@@ -80,7 +86,7 @@ export function createConnection({ slice, phoneStore, hooks }) {
       } else {
         await linkClosed;
         throwIfCancelled();
-        const openedLink = await hooks.openLink({ isAutomatic });
+        const openedLink = await hooks.openLink(linkOptions);
         throwIfCancelled();
         attachLink(openedLink);
       }
@@ -108,16 +114,23 @@ export function createConnection({ slice, phoneStore, hooks }) {
    * `{ link, listeners, identity }` to take over, which spares a second Bluetooth set-up.
    */
   async function connect(verifiedLink) {
-    if (slice.get().state === 'connected') return;
+    if (isDisposed) throw new DeviceLinkError('unreachable', 'The session was disposed of');
+    const { state, error: previousError } = slice.get();
+    if (state === 'connected') return;
     if (!isActive(slice.get())) hooks.reserveSlot();
     retryCount = 0;
     slice.set({ state: 'connecting', error: null });
-    await (attempt ?? startAttempt({ isAutomatic: false, verifiedLink }));
+    await (attempt ?? startAttempt({ isAutomatic: false, previousError, verifiedLink }));
   }
 
   function disconnect() {
     leaveConnection({ state: 'idle', error: null, lostAt: null });
     return linkClosed;
+  }
+
+  function dispose() {
+    isDisposed = true;
+    return disconnect();
   }
 
   /** Runs `operation(link)`, and moves the session to lost or failed when the link fails. */
@@ -138,5 +151,5 @@ export function createConnection({ slice, phoneStore, hooks }) {
     }
   }
 
-  return { connect, disconnect, request, retryIfLost };
+  return { connect, disconnect, dispose, request, retryIfLost };
 }

@@ -36,8 +36,33 @@ export function createForceRecords({ deviceId, slice, repository }) {
     return repository.updateCache(deviceId, getValueToStore);
   }
 
-  function changeAll(changeRecord) {
-    if (slice.get().forces.length > 0) slice.set({ forces: slice.get().forces.map(changeRecord) });
+  /** Repeats a read that failed at start-up, or this phone's forces would count as foreign. */
+  async function loadIfMissing() {
+    if (slice.get().forces.length > 0) return;
+    const records = await repository.load(deviceId);
+    if (records.length > 0) slice.set({ forces: markUnknown(records) });
+  }
+
+  /** The protocol session that could still deliver a write, also one from before a restart. */
+  function findUnsettledSessionId() {
+    return slice.get().forces.find((record) => record.unsettledWrite)?.sessionId;
+  }
+
+  /** Rejects when a force that is about to be sent in `sessionId` could not be stored. */
+  async function moveUnsettledWrites(sessionId) {
+    if (!findUnsettledSessionId()) return;
+    const forces = slice
+      .get()
+      .forces.map((record) => (record.unsettledWrite ? { ...record, sessionId } : record));
+    slice.set({ forces });
+    const hasPendingForce = forces.some(
+      ({ state, unsettledWrite }) => state === 'pending' && unsettledWrite === 'force',
+    );
+    await (hasPendingForce ? store() : storeIfPossible());
+  }
+
+  function markAllPrompted() {
+    slice.set({ forces: slice.get().forces.map((record) => ({ ...record, hasPrompted: true })) });
     return storeIfPossible();
   }
 
@@ -68,14 +93,12 @@ export function createForceRecords({ deviceId, slice, repository }) {
     put,
     store,
     storeIfPossible,
+    loadIfMissing,
+    findUnsettledSessionId,
+    moveUnsettledWrites,
+    markAllPrompted,
     settle,
     dismissEndedForce: (channel) => slice.set({ endedForces: listOtherEndedForces(channel) }),
     markAllUnknown: () => slice.set({ forces: markUnknown(slice.get().forces) }),
-    markAllPrompted: () => changeAll((record) => ({ ...record, hasPrompted: true })),
-    /** The protocol session that could still deliver a write, also one from before a restart. */
-    findUnsettledSessionId: () =>
-      slice.get().forces.find((record) => record.unsettledWrite)?.sessionId,
-    moveUnsettledWrites: (sessionId) =>
-      changeAll((record) => (record.unsettledWrite ? { ...record, sessionId } : record)),
   };
 }

@@ -1,16 +1,20 @@
+import { DeviceLinkError } from '@services/deviceLink';
+
 /** Opens each new link of a saved device from its current record. */
-export function createLinkOpener({ deviceId, slice, repositories, linkFactory, forceRecords }) {
+export function createLinkOpener({ deviceId, repositories, linkFactory, forceRecords }) {
   const { devices, passwords } = repositories;
-  let lastSessionId = forceRecords.findUnsettledSessionId();
+  let lastSessionId;
 
   function rememberSessionId(sessionId) {
     lastSessionId = sessionId;
   }
 
-  /** Stored before anything is sent in the session, so that a restart can still close it. */
+  /** A force is sent only in a session whose id is stored, so that a restart can close it. */
   async function handleSessionOpen(sessionId) {
     rememberSessionId(sessionId);
-    if (forceRecords.findUnsettledSessionId()) await forceRecords.moveUnsettledWrites(sessionId);
+    await forceRecords.moveUnsettledWrites(sessionId).catch(() => {
+      throw new DeviceLinkError('unreachable', 'The sessionId of a pending force is not stored');
+    });
   }
 
   /** The Bluetooth id of a device can change on iOS; its serial does not. */
@@ -21,15 +25,16 @@ export function createLinkOpener({ deviceId, slice, repositories, linkFactory, f
     }
   }
 
-  async function openLink({ isAutomatic }) {
+  async function openLink({ isAutomatic, previousError }) {
     const device = devices.get(deviceId);
     if (!isAutomatic) await linkFactory.requirePermission(device);
-    if (slice.get().error?.details?.reason === 'deviceNotFound') await refreshBleId(device);
+    if (previousError?.details?.reason === 'deviceNotFound') await refreshBleId(device);
+    await forceRecords.loadIfMissing();
     return linkFactory.createLink(devices.get(deviceId) ?? device, {
       password: device.passwordSet ? await passwords.get(deviceId) : undefined,
       expectedSerial: device.serial,
       // Closing the previous session invalidates a write that is still on its way.
-      previousSessionId: lastSessionId,
+      previousSessionId: lastSessionId ?? forceRecords.findUnsettledSessionId(),
     });
   }
 

@@ -1,8 +1,33 @@
 import { AppError } from '@domain/AppError';
-import { createPendingForce, selectOwnForces } from '@domain/forces';
+import { createPendingForce, FORCE_DURATIONS_SECONDS, selectOwnForces } from '@domain/forces';
+import { createCommandQueue } from './createCommandQueue';
+
+// Equipment must not start long after the user's confirmation, as when the app was suspended.
+const MAX_FORCE_DELAY_MS = 10_000;
+
+function assertValidForce({ rawValue, durationSeconds }) {
+  if (Number.isInteger(rawValue) && (durationSeconds === null || Number.isInteger(durationSeconds)))
+    return;
+  throw new AppError(
+    'invalidForce',
+    `rawValue=${rawValue} or durationSeconds=${durationSeconds} is not an integer`,
+  );
+}
+
+function assertRecentForce({ channel, requestedAt }) {
+  const delayMs = Date.now() - requestedAt;
+  if (delayMs > MAX_FORCE_DELAY_MS)
+    throw new AppError('forceDelayed', `channel=${channel} not forced after delayMs=${delayMs}`);
+}
 
 /** Forces and releases outputs. A write is recorded before it is sent, and is never sent again. */
 export function createOutputWriter({ slice, connection, forceRecords, writeGate, pointReader }) {
+  const { enqueueCommand } = createCommandQueue();
+
+  function requestWrite(channel, write) {
+    return writeGate.trackWrite(channel, () => connection.request(write));
+  }
+
   function restoreRecord(channel, record) {
     const state = slice.get().state === 'connected' ? record?.state : 'unknown';
     forceRecords.put(channel, record && { ...record, state });
@@ -23,22 +48,18 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
     await pointReader.applyReadings([reading], readAt);
   }
 
-  async function writeForce(link, { channel, rawValue, durationSeconds }) {
+  async function writeForce(link, command) {
+    const { channel, rawValue, durationSeconds } = command;
     const previousRecord = forceRecords.find(channel);
     const sessionId = link.getSessionId();
     forceRecords.dismissEndedForce(channel);
     forceRecords.put(
       channel,
-      createPendingForce(previousRecord, {
-        channel,
-        rawValue,
-        durationSeconds,
-        sessionId,
-        now: Date.now(),
-      }),
+      createPendingForce(previousRecord, { ...command, sessionId, now: Date.now() }),
     );
     try {
       await forceRecords.store();
+      assertRecentForce(command);
     } catch (error) {
       await restoreRecord(channel, previousRecord);
       throw error;
@@ -48,9 +69,8 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
     );
   }
 
-  async function writeRelease(link, channel, includeForeign) {
+  async function writeRelease(link, channel) {
     const previousRecord = forceRecords.find(channel);
-    if (!previousRecord || (!previousRecord.isOwn && !includeForeign)) return;
     const sessionId = link.getSessionId();
     forceRecords.put(channel, {
       ...previousRecord,
@@ -60,26 +80,34 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
     });
     await forceRecords.storeIfPossible();
     await sendWrite(channel, previousRecord, () => link.release(channel));
-    if (forceRecords.find(channel))
-      throw new AppError('stillForced', `channel=${channel} is still forced after its release`);
   }
 
-  function force(channel, rawValue, durationSeconds) {
-    return writeGate.runWrite(channel, `force:${rawValue}:${durationSeconds}`, () =>
-      connection.request((link) => writeForce(link, { channel, rawValue, durationSeconds })),
+  /** `durationSeconds` is null for a force that lasts until released. Needs a connected session. */
+  async function force(channel, rawValue, durationSeconds = FORCE_DURATIONS_SECONDS[0]) {
+    const command = { channel, rawValue, durationSeconds, requestedAt: Date.now() };
+    assertValidForce(command);
+    await enqueueCommand(channel, `force:${rawValue}:${durationSeconds}`, () =>
+      requestWrite(channel, (link) => writeForce(link, command)),
     );
   }
 
-  function sendRelease(channel, includeForeign) {
-    return writeGate.runWrite(channel, `release:${includeForeign}`, () =>
-      connection.request((link) => writeRelease(link, channel, includeForeign)),
-    );
+  /**
+   * Reconnects first if needed, and resolves only when the output is no longer forced. Another
+   * phone's force is released only with `includeForeign`.
+   */
+  function release(channel, { includeForeign = false } = {}) {
+    return enqueueCommand(channel, `release:${includeForeign}`, async () => {
+      await connection.connect();
+      const record = forceRecords.find(channel);
+      if (record && (record.isOwn || includeForeign))
+        await requestWrite(channel, (link) => writeRelease(link, channel));
+      if (forceRecords.find(channel))
+        throw new AppError('stillForced', `channel=${channel} is still forced after its release`);
+    });
   }
 
-  /** Reconnects first if needed. Another phone's force is released only with `includeForeign`. */
-  async function release(channel, { includeForeign = false } = {}) {
-    await connection.connect();
-    await sendRelease(channel, includeForeign);
+  function listOwnChannels() {
+    return selectOwnForces(slice.get().forces).map(({ channel }) => channel);
   }
 
   /**
@@ -87,16 +115,17 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
    * forced, and the last `error`.
    */
   async function releaseAll() {
-    const listOwnChannels = () => selectOwnForces(slice.get().forces).map(({ channel }) => channel);
     let lastError = null;
     try {
       for (const channel of listOwnChannels()) {
+        // A failed reconnect ends the loop, but one refused output must not keep the others forced.
         await connection.connect();
-        // One refused output must not keep the others forced; a failed reconnect ends the loop.
-        lastError = await sendRelease(channel, false).then(
-          () => lastError,
-          (error) => error,
-        );
+        if (!forceRecords.find(channel)?.isOwn) continue;
+        await release(channel).catch((error) => {
+          lastError = error;
+        });
+        const wasDisconnected = slice.get().state === 'idle';
+        if (wasDisconnected) break;
       }
     } catch (error) {
       lastError = error;

@@ -35,7 +35,7 @@ export function createSession({
     forceRecords,
     writeGate,
   });
-  const linkOpener = createLinkOpener({ deviceId, slice, repositories, linkFactory, forceRecords });
+  const linkOpener = createLinkOpener({ deviceId, repositories, linkFactory, forceRecords });
   let fullReadAt = 0;
 
   async function readAllPoints(link) {
@@ -96,7 +96,7 @@ export function createSession({
   function dispose() {
     upkeep.stop();
     readingTracker.dispose();
-    return connection.disconnect();
+    return connection.dispose();
   }
 
   return {
