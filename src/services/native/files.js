@@ -19,7 +19,8 @@ function deleteIfPresent(entry) {
 export const files = {
   getUri: (path) => getFile(path).uri,
   hasFile: async (path) => getFile(path).exists,
-  writeText: async (path, text) => prepareFile(path).write(text),
+  /** Writes UTF-8 bytes, so that no native string conversion can drop a byte order mark. */
+  writeText: async (path, text) => prepareFile(path).write(new TextEncoder().encode(text)),
   /** Moves the file at the absolute `sourceUri` to `path`. */
   importFile: async (sourceUri, path) =>
     new File(sourceUri).move(prepareFile(path), { overwrite: true }),
