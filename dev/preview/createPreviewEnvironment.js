@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { createStore } from 'zustand/vanilla';
 import { createFakeEnvironment } from '@dev/fakes/createFakeEnvironment';
 import { loadSampleRecords } from '@dev/samples/loadSampleRecords';
+import { presentSharedFile } from './presentSharedFile';
 
 const KEY_PREFIX = 'preview/';
 
@@ -13,6 +14,7 @@ export function createPreviewEnvironment() {
     keyPrefix: KEY_PREFIX,
     phone: { languageCode: getLocales()[0].languageCode },
   });
+  environment.subscribeToSharedFiles(presentSharedFile);
   const appStore = createStore(() => ({ isRunning: true }));
 
   /** Stops the app, runs `changeStorage`, and starts the app again, as a kill and a launch do. */

@@ -2,8 +2,8 @@ import { object } from 'yup';
 import { initialsSchema } from '@domain/initials';
 import { createTextSchema } from '@domain/validation';
 
-export const MAX_SITE_LENGTH = 80;
-export const MAX_NOTES_LENGTH = 2000;
+const MAX_SITE_LENGTH = 80;
+const MAX_NOTES_LENGTH = 2000;
 
 export const reportFormSchema = object({
   site: createTextSchema(MAX_SITE_LENGTH),

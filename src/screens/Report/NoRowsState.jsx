@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@components/atoms/Card';
+import { EmptyState } from '@components/molecules/EmptyState';
+
+export function NoRowsState() {
+  const { t } = useTranslation('report');
+  const navigation = useNavigation();
+  return (
+    <Card padded={false}>
+      <EmptyState
+        icon="clipboard-check-outline"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        actions={[{ label: t('empty.goToPoints'), onPress: navigation.goBack }]}
+      />
+    </Card>
+  );
+}

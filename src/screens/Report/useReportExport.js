@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useRuntime } from '@context/RuntimeContext';
+import { useAsyncAction } from '@hooks/useAsyncAction';
+import { saveReport, shareReport } from '@operations/reportArchive';
+import { useReportError } from './useReportError';
+import { useReportReview } from './useReportReview';
+
+/** Returns `[exportReport({ format, includesUntested }), isExporting]`. */
+export function useReportExport(deviceId, { validateDetails, markExported }) {
+  const { t } = useTranslation('report');
+  const runtime = useRuntime();
+  const showReportError = useReportError();
+  const reviewReport = useReportReview(deviceId);
+
+  return useAsyncAction(async ({ format, includesUntested }) => {
+    const details = await validateDetails();
+    if (!details) return;
+    Keyboard.dismiss();
+    try {
+      const report = await reviewReport({ details, format, includesUntested });
+      if (!report) return;
+      const record = await saveReport(runtime, report, format);
+      markExported(record);
+      await shareReport(runtime, record).catch((error) => showReportError(t('shareFailed'), error));
+    } catch (error) {
+      showReportError(t('exportFailed'), error);
+    }
+  });
+}
