@@ -1,6 +1,7 @@
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
 import { createRepositories } from '@repositories/createRepositories';
 import { createAirHandlerPoints } from './samplePoints';
+import { BOILER_ROOM_WIDGETS, METER_WIDGETS } from './sampleWidgets';
 import { saveSampleDevice } from './saveSampleDevice';
 
 const HOUR_MS = 3_600_000;
@@ -27,5 +28,7 @@ export async function loadSampleRecords({ services, site }) {
     );
   }
   await repositories.points.update(deviceIds.airHandler, createAirHandlerPoints);
+  await repositories.widgets.update(deviceIds.boilerRoom, () => BOILER_ROOM_WIDGETS);
+  await repositories.widgets.update(deviceIds.meter, () => METER_WIDGETS);
   return deviceIds;
 }

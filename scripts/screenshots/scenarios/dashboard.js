@@ -1,1 +1,97 @@
-export {};
+import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
+import { REFRESH_INTERVAL_MS, TREND_WINDOW_MS } from '@domain/widgetReadings';
+
+const SERIAL = SAMPLE_SERIALS.boilerRoom;
+
+async function openSampleDevice({ t, press, loadSampleRecords, waitForText }, name) {
+  await loadSampleRecords();
+  await press(name);
+  await waitForText(t('connection:states.connected'));
+}
+
+/** Moves the page's clock on by one interval, then reopens the tab, which refreshes at once. */
+function simulateRefreshes(page, refreshCount) {
+  return page.evaluate(
+    async ({ count, intervalMs }) => {
+      const { Date: PageDate, document } = globalThis;
+      const tabs = [...document.querySelectorAll('[role=tablist]')].at(-1).children;
+      const wait = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
+      for (let index = 0; index < count; index += 1) {
+        tabs[1].click();
+        await wait(0);
+        const getPreviousTime = PageDate.now;
+        PageDate.now = () => getPreviousTime() + intervalMs;
+        tabs[0].click();
+        await wait(60);
+      }
+    },
+    { count: refreshCount, intervalMs: REFRESH_INTERVAL_MS },
+  );
+}
+
+export async function captureDashboardTrend(driver) {
+  await openSampleDevice(driver, 'Boiler room');
+  await simulateRefreshes(driver.page, TREND_WINDOW_MS / REFRESH_INTERVAL_MS);
+  await driver.page.waitForTimeout(1_000);
+  await driver.capture('dashboard');
+}
+
+export async function captureDashboardStates(driver) {
+  const { t, press, waitForText, controlDevice, setPhoneState, capture } = driver;
+  await openSampleDevice(driver, 'Main meter');
+  await capture('dashboard-meter');
+  await press(t('back'));
+  await press('Boiler room');
+  await waitForText(t('dashboard:trend.collecting'));
+  await capture('dashboard-first-sample');
+  await controlDevice(SERIAL, 'setVariable', 'FLOW_TEMP', 96.5);
+  await controlDevice(SERIAL, 'setVariable', 'OUTDOOR_TEMP', null);
+  await controlDevice(SERIAL, 'setVariable', 'PUMP1_RUN', 0);
+  await waitForText(t('dashboard:statuses.missing'));
+  await capture('dashboard-faults');
+  await setPhoneState({ isWifiOn: false });
+  await waitForText(t('dashboard:statuses.stale'));
+  await capture('dashboard-stale');
+  await driver.restartApp();
+  await press('Boiler room');
+  await capture('dashboard-offline');
+}
+
+export async function captureDashboardEditing(driver) {
+  const { page, t, press, fillField, capture } = driver;
+  await openSampleDevice(driver, 'Boiler room');
+  await press(t('dashboard:edit'));
+  await capture('dashboard-edit');
+  const { y } = await page.getByText('Flow temperature').boundingBox();
+  await page.mouse.move(40, y + 16);
+  await page.mouse.down();
+  await page.waitForTimeout(400);
+  await page.mouse.move(40, y + 170, { steps: 12 });
+  await page.waitForTimeout(400);
+  await page.mouse.up();
+  await capture('dashboard-reordered');
+  await press(t('dashboard:removeNamed', { title: 'Pump 1' }));
+  await capture('dashboard-remove');
+  await press(t('cancel'));
+
+  await press(t('dashboard:addWidget'));
+  await driver.waitForText('Return temperature');
+  await capture('widget-variables');
+  await fillField(t('dashboard:picker.search'), 'chiller');
+  await capture('widget-no-match');
+  await fillField(t('dashboard:picker.search'), 'return');
+  await press('Return temperature');
+  await press(t('dashboard:types.gauge'), 'radio');
+  await capture('widget-form');
+  await fillField(t('dashboard:form.max'), '-5');
+  await press(t('dashboard:form.add'));
+  await capture('widget-form-invalid');
+}
+
+export async function captureDashboardEmpty({ t, press, fillField, waitForText, capture }) {
+  await press(t('devices:addByIp'));
+  await fillField(t('devices:fields.ip'), '192.168.1.50');
+  await press(t('devices:address.submit'));
+  await waitForText(t('connection:states.connected'));
+  await capture('dashboard-empty');
+}

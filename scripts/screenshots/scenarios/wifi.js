@@ -1,1 +1,44 @@
-export {};
+import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
+
+export async function captureWifiSetup(driver) {
+  const { t, press, fillField, waitForText, controlDevice, loadSampleRecords, capture } = driver;
+  await loadSampleRecords();
+  await press('Boiler room');
+  await press(t('connection:menu.open'));
+  await press(t('connection:menu.wifiSetup'));
+  await capture('wifi-bluetooth-required');
+  await press(t('connection:switchTo.ble'));
+  await capture('wifi-connecting');
+  await waitForText('Plant-Room');
+  await capture('wifi-networks');
+
+  await press(t('wifi:list.hidden.title'));
+  await fillField(t('wifi:fields.ssid'), 'é'.repeat(17));
+  await press(t('wifi:mode.static'), 'radio');
+  await fillField(t('wifi:fields.ip'), '192.168.1.90');
+  await fillField(t('wifi:fields.gateway'), '192.168.2.1');
+  await press(t('wifi:send'));
+  await capture('wifi-invalid');
+  await press(t('wifi:mode.dhcp'), 'radio');
+
+  await press(t('wifi:changeNetwork'));
+  await press('Plant-Room');
+  await fillField(t('wifi:fields.password'), 'boiler-room');
+  await capture('wifi-form');
+  await press(t('wifi:send'));
+  await waitForText(t('wifi:progress.joining.message'));
+  await capture('wifi-joining');
+  await waitForText(t('wifi:problems.wrongPassword.title'));
+  await capture('wifi-wrong-password');
+
+  await fillField(t('wifi:fields.password'), 'boiler-house');
+  await press(t('wifi:send'));
+  await waitForText(t('wifi:progress.joining.message'));
+  await controlDevice(SAMPLE_SERIALS.boilerRoom, 'setMode', 'unreachable');
+  await capture('wifi-bluetooth-lost');
+  await controlDevice(SAMPLE_SERIALS.boilerRoom, 'setMode', 'normal');
+  await waitForText(t('wifi:success.address'));
+  await capture('wifi-joined');
+  await press(t('wifi:success.continueOverIp'));
+  await waitForText(`192.168.1.86 · ${t('connection:states.connected')}`);
+}
