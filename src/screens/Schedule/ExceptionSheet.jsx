@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedToggle } from '@components/atoms/SegmentedToggle';
+import { removeExceptions, setExceptions } from '@domain/scheduleContent';
+import { Calendar } from './Calendar';
+import { EditSheet } from './EditSheet';
+import { toggleItem } from './toggleItem';
+import { useScheduleText } from './useScheduleText';
+
+const MODES = ['off', 'on'];
+
+/** Edits `exception`, or adds one or more exception days when it is null. */
+export function ExceptionSheet({ editor, today, exception }) {
+  const { t } = useTranslation('schedule');
+  const { describeDate } = useScheduleText();
+  const [values, setValues] = useState(
+    exception ? { dates: [exception.date], mode: exception.mode } : { dates: [], mode: 'off' },
+  );
+  const { dates, mode } = values;
+  const addLabel = dates.length > 0 ? t('exception.submit', { count: dates.length }) : t('add');
+
+  return (
+    <EditSheet
+      editor={editor}
+      title={exception ? describeDate(exception.date) : t('exception.addTitle')}
+      message={exception ? t('exception.editMessage') : null}
+      values={values}
+      submitLabel={exception ? t('apply') : addLabel}
+      isIncomplete={dates.length === 0}
+      getEdit={() => (content) => setExceptions(content, dates, mode)}
+      deleteEdit={exception && ((content) => removeExceptions(content, dates))}
+    >
+      <SegmentedToggle
+        label={t('exception.mode')}
+        options={MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
+        value={mode}
+        onChange={(nextMode) => setValues({ dates, mode: nextMode })}
+      />
+      {exception ? null : (
+        <Calendar
+          minDate={today}
+          selectedDates={dates}
+          markedDates={editor.content.exceptions.map(({ date }) => date)}
+          onToggle={(date) => setValues({ mode, dates: toggleItem(dates, date) })}
+        />
+      )}
+    </EditSheet>
+  );
+}

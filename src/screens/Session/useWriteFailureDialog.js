@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useDialogs } from '@hooks/useDialogs';
+
+/** Without a valid response, the device may or may not have executed the write. */
+const UNKNOWN_OUTCOME_CODES = ['timeout', 'unreachable', 'invalidResponse'];
+
+/** Returns `showWriteFailure(error)`, which takes its texts from `writeFailure` in `namespace`. */
+export function useWriteFailureDialog(namespace) {
+  const { t } = useTranslation(namespace);
+  const { ask, showError } = useDialogs();
+
+  return function showWriteFailure(error) {
+    if (!UNKNOWN_OUTCOME_CODES.includes(error.code)) {
+      return showError(t('writeFailure.refusedTitle'), error);
+    }
+    return ask({
+      icon: 'help-circle-outline',
+      tone: 'warning',
+      title: t('writeFailure.unconfirmedTitle'),
+      message: t('writeFailure.unconfirmedMessage'),
+      actions: [{ value: null, label: t('common:close'), variant: 'outlined' }],
+    });
+  };
+}
