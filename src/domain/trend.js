@@ -24,3 +24,9 @@ export function getValueRange(samples) {
   const values = samples.map(({ value }) => value).filter((value) => value !== null);
   return values.length === 0 ? null : { min: Math.min(...values), max: Math.max(...values) };
 }
+
+/** Widens a range around its center to span at least `minSpan`. */
+export function widenRange({ min, max }, minSpan) {
+  const margin = Math.max(0, minSpan - (max - min)) / 2;
+  return { min: min - margin, max: max + margin };
+}

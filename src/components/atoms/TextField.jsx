@@ -61,26 +61,28 @@ export function TextField({
           >
             {label}
           </AppText>
-          <TextInput
-            aria-label={label}
-            accessibilityHint={error ?? hint}
-            secureTextEntry={type === 'password' && !isRevealed}
-            placeholderTextColor={colors.textSecondary}
-            cursorColor={colors.primary}
-            keyboardAppearance={dark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={2}
-            onFocus={handleFocus}
-            onBlur={handleBlur}
-            style={[styles.input, inputProps.multiline && styles.multilineInput]}
-            {...PROPS_BY_TYPE[type]}
-            {...inputProps}
-          />
+          <View style={styles.inputRow}>
+            <TextInput
+              aria-label={label}
+              accessibilityHint={error ?? hint}
+              secureTextEntry={type === 'password' && !isRevealed}
+              placeholderTextColor={colors.textSecondary}
+              cursorColor={colors.primary}
+              keyboardAppearance={dark ? 'dark' : 'light'}
+              maxFontSizeMultiplier={2}
+              onFocus={handleFocus}
+              onBlur={handleBlur}
+              style={[styles.input, inputProps.multiline && styles.multilineInput]}
+              {...PROPS_BY_TYPE[type]}
+              {...inputProps}
+            />
+            {suffix ? (
+              <AppText color="textSecondary" style={styles.suffix}>
+                {suffix}
+              </AppText>
+            ) : null}
+          </View>
         </Stack>
-        {suffix ? (
-          <AppText color="textSecondary" style={styles.suffix}>
-            {suffix}
-          </AppText>
-        ) : null}
         {type === 'password' ? (
           <IconButton
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

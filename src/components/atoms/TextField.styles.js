@@ -17,8 +17,10 @@ export const useStyles = createUseStyles((colors) => ({
   invalidBox: { borderColor: colors.error },
   label: { fontSize: 12, lineHeight: 16, paddingTop: spacing.sm, paddingHorizontal: spacing.md },
   // The input extends under the label, so that the whole box is its touch target.
+  inputRow: { flexDirection: 'row', marginTop: -LABEL_OVERLAP },
   input: {
-    marginTop: -LABEL_OVERLAP,
+    flex: 1,
+    minWidth: 0,
     minHeight: 56,
     paddingTop: LABEL_OVERLAP,
     paddingBottom: 6,

@@ -7,7 +7,7 @@ import { Row } from '@components/atoms/Row';
 import { TrendChart } from '@components/molecules/TrendChart';
 import { isAnalog } from '@domain/points';
 import { scaleRawValue } from '@domain/scaling';
-import { getValueRange } from '@domain/trend';
+import { getValueRange, widenRange } from '@domain/trend';
 import { useSessionState } from '@hooks/useDeviceSession';
 import { POINT_TREND_WINDOW_MS, useRawSamples } from '@hooks/useLivePoints';
 import { useNow } from '@hooks/useNow';
@@ -17,6 +17,8 @@ import { PointValue } from './PointValue';
 
 const MAX_SAMPLE_GAP_MS = 5000;
 const DIGITAL_RANGE = { min: 0, max: 1 };
+// Without a minimum height of the axis, one count of noise would look like a large swing.
+const MIN_AXIS_RAW_COUNTS = 20;
 
 function FreshnessBadge({ deviceId, reading }) {
   const { t } = useTranslation('points');
@@ -25,7 +27,7 @@ function FreshnessBadge({ deviceId, reading }) {
   return reading && isConnected ? <Badge tone="success" icon="pulse" label={t('live')} /> : null;
 }
 
-function PointTrend({ deviceId, point, isStale }) {
+function PointTrend({ deviceId, point, isStale, hasFault }) {
   const { t } = useTranslation('points');
   const { formatRange } = usePointText();
   const now = useNow(1000);
@@ -38,6 +40,10 @@ function PointTrend({ deviceId, point, isStale }) {
       value: value === null ? null : scaleRawValue(point, value),
     }));
   const valueRange = isAnalog(point) && getValueRange(samples);
+  const axisRange = valueRange
+    ? widenRange(valueRange, Math.abs(point.coefA) * MIN_AXIS_RAW_COUNTS)
+    : DIGITAL_RANGE;
+  if (hasFault && !valueRange) return null;
 
   return (
     <>
@@ -47,7 +53,7 @@ function PointTrend({ deviceId, point, isStale }) {
         endTime={endTime}
         windowMs={POINT_TREND_WINDOW_MS}
         maxGapMs={MAX_SAMPLE_GAP_MS}
-        range={isAnalog(point) ? undefined : DIGITAL_RANGE}
+        range={axisRange}
         height={isAnalog(point) ? 64 : 32}
         color={isStale ? 'textSecondary' : 'primary'}
       />
@@ -56,7 +62,7 @@ function PointTrend({ deviceId, point, isStale }) {
           {t('lastMinute')}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {valueRange ? formatRange(point, valueRange) : null}
+          {valueRange?.max > valueRange?.min ? formatRange(point, valueRange) : null}
         </AppText>
       </Row>
     </>
@@ -94,7 +100,12 @@ export function LiveValueCard({ deviceId, point, reading }) {
           {t([`faultAdvice.${reading.fault}`, 'faultAdvice.other'])}
         </AppText>
       ) : null}
-      <PointTrend deviceId={deviceId} point={point} isStale={reading?.isStale} />
+      <PointTrend
+        deviceId={deviceId}
+        point={point}
+        isStale={reading?.isStale}
+        hasFault={Boolean(reading?.fault)}
+      />
     </Card>
   );
 }

@@ -46,6 +46,7 @@ export function PointDetailFooter({
     }
   });
 
+  const icon = shouldMarkOk ? 'check' : 'arrow-right';
   const labelKey = [
     'advance',
     force && 'release',
@@ -65,7 +66,7 @@ export function PointDetailFooter({
       />
       <Button
         fill
-        icon={shouldMarkOk ? 'check' : 'arrow-right'}
+        icon={isBlocked ? undefined : icon}
         label={t(labelKey)}
         accessibilityHint={isBlocked ? t(`okBlockers.${okBlocker}`) : undefined}
         disabled={isBlocked}

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
+import { openAirHandler } from '@tests/support/pointActions';
+import {
+  advanceTime,
+  fillField,
+  press,
+  renderApp,
+  renderSampleApp,
+  setPhoneState,
+} from '@tests/support/renderApp';
+
+async function openDeviceDetails() {
+  await press('Session menu');
+  await press('Device details');
+}
+
+test('Device details shows the identity and what the model offers', async () => {
+  await renderSampleApp({ deviceName: 'Roof chillers' });
+
+  await openDeviceDetails();
+
+  for (const text of ['IO-64E', '1A2B7702', '1.4.2', 'I/O module', 'Bluetooth, IP', 'Points']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('a Bluetooth-only model offers no address and no switch', async () => {
+  await openAirHandler();
+
+  await openDeviceDetails();
+
+  expect(screen.queryByText(/Edit address|Switch to/)).toBeNull();
+});
+
+test('a model without a schedule has no Schedule tab', async () => {
+  await renderSampleApp({ deviceName: 'Main meter' });
+
+  expect(screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel)).toEqual([
+    'Dashboard',
+    'Events',
+  ]);
+});
+
+test('a device on both transports switches to Bluetooth', async () => {
+  await renderSampleApp({ deviceName: 'Roof chillers' });
+  await openDeviceDetails();
+
+  await press('Switch to Bluetooth');
+  await press('Back');
+
+  expect(await screen.findByText('IO-64E · Bluetooth · Connected')).toBeOnTheScreen();
+});
+
+test('switching to IP asks for the address when it is not known', async () => {
+  await renderApp();
+  await press('Scan Bluetooth');
+  await press(new RegExp(SAMPLE_SERIALS.chillers));
+  await openDeviceDetails();
+
+  await press('Switch to IP');
+  await fillField('IP address', '192.168.1.61');
+  await press('Test and save');
+  await press('Back');
+
+  expect(await screen.findByText('IO-64E · 192.168.1.61 · Connected')).toBeOnTheScreen();
+});
+
+test('Disconnect closes the link and offers to connect again', async () => {
+  const { bleManager } = await openAirHandler();
+
+  await press('Session menu');
+  await press('Disconnect');
+
+  expect(bleManager.listConnectedIds()).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Connect' })).toBeOnTheScreen();
+});
+
+test('a changed password is asked for, and the session resumes', async () => {
+  const { module } = await openAirHandler();
+  module.setPassword('changed');
+  module.reboot();
+  await advanceTime(2000);
+
+  await press('Enter password');
+  await fillField('Password', 'changed');
+  await press('Connect');
+
+  expect(await screen.findByText('IO-16 · Bluetooth · Connected')).toBeOnTheScreen();
+});
+
+test('Bluetooth switched off is named as the cause', async () => {
+  const environment = await openAirHandler();
+
+  await setPhoneState(environment, { isBluetoothOn: false });
+
+  expect(await screen.findByText('Bluetooth is off on this phone.')).toBeOnTheScreen();
+});
