@@ -6,7 +6,7 @@ import { createOutputWriter } from './createOutputWriter';
 import { createPointReader } from './createPointReader';
 import { createReadingTracker } from './createReadingTracker';
 import { createWriteGate } from './createWriteGate';
-import { startUpkeep } from './startUpkeep';
+import { startPeriodicTasks } from './startPeriodicTasks';
 import { startPolling } from './startPolling';
 
 /** Everything that the app does with one saved device. */
@@ -36,16 +36,16 @@ export function createSession({
     writeGate,
   });
   const linkOpener = createLinkOpener({ deviceId, repositories, linkFactory, forceRecords });
-  let fullReadAt = 0;
+  let forcesCheckedAt = 0;
 
   async function readAllPoints(link) {
-    fullReadAt = Date.now();
+    forcesCheckedAt = Date.now();
     await pointReader.readPoints(link);
   }
 
   async function synchronize(link, { firmware }) {
     linkOpener.rememberSessionId(link.getSessionId());
-    fullReadAt = Date.now();
+    forcesCheckedAt = Date.now();
     if (hasPoints) {
       await points.saveLayout(deviceId, await link.listPoints());
       await readAllPoints(link);
@@ -75,26 +75,26 @@ export function createSession({
     );
   }
 
-  const upkeep = startUpkeep({
+  const periodicTasks = startPeriodicTasks({
     slice,
     phoneStore,
     connection,
     saveTasks: hasPoints ? [readingTracker.saveReadings, saveLastSeen] : [saveLastSeen],
     // Polling one point does not reveal the module's other forces, so it does not count as a check.
-    getLastCheckTime: () => (hasPoints ? fullReadAt : slice.get().lastSeenAt),
+    getLastCheckTime: () => (hasPoints ? forcesCheckedAt : slice.get().lastSeenAt),
     checkStatus: (link) => {
-      fullReadAt = Date.now();
+      forcesCheckedAt = Date.now();
       return hasPoints ? pointReader.readForces(link) : link.getStatus();
     },
     onResume: readingTracker.refreshStaleness,
   });
 
   async function disconnect() {
-    await Promise.all([connection.disconnect(), upkeep.saveAll()]);
+    await Promise.all([connection.disconnect(), periodicTasks.saveAll()]);
   }
 
   function dispose() {
-    upkeep.stop();
+    periodicTasks.stop();
     readingTracker.dispose();
     return connection.dispose();
   }

@@ -8,7 +8,7 @@ const SAVE_INTERVAL_MS = 90_000;
  * The periodic work of a session: a status check when no screen has made one for 15 s, and one of
  * `saveTasks` at a time, so that polling writes to storage less than once a minute.
  */
-export function startUpkeep({
+export function startPeriodicTasks({
   slice,
   phoneStore,
   connection,
