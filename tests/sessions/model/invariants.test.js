@@ -1,7 +1,7 @@
 // After every step: a force of this phone that holds on a device is shown as this phone's, no write
 // was executed by another serial, and no value older than 10 s is live. After a read with no
 // command pending: the shown forces equal the device's. Set MODEL_SEED to try other sequences.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { advanceTime, setUpRuntimeHarness, waitForRejection } from '@tests/support/runtimeHarness';
 import { createModuleModel } from './createModuleModel';
 import { createSteps } from './createSteps';
