@@ -68,10 +68,12 @@ function getRetentionPriority(event, currentLogId) {
 function limitEvents(events, currentLogId) {
   const droppedEvents = new Set();
   let byteCount = events.reduce((sum, event) => sum + event.byteCount, 0);
-  const dropOrder = [...events]
-    .reverse()
+  const dropOrder = events
     .map((event) => ({ event, priority: getRetentionPriority(event, currentLogId) }))
-    .sort((first, second) => first.priority - second.priority);
+    .sort(
+      (first, second) =>
+        first.priority - second.priority || compareNewestFirst(second.event, first.event),
+    );
 
   for (const { event } of dropOrder) {
     if (events.length - droppedEvents.size <= MAX_EVENT_COUNT && byteCount <= MAX_LOG_BYTES) break;

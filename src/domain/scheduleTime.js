@@ -24,14 +24,22 @@ export function formatMinutes(minutes) {
   return `${padTimePart(Math.floor(minutes / 60))}:${padTimePart(minutes % 60)}`;
 }
 
-/** Compares the controller's `localTime` with the wall clock that the phone shows at `phoneDate`. */
+/**
+ * Compares the controller's `localTime` with the wall clock that the phone shows at `phoneDate`.
+ * `today` is the controller's date, or the phone's when that clock is unset or days off.
+ */
 export function compareClocks(localTime, phoneDate) {
   const phoneWallTime = phoneDate.getTime() - phoneDate.getTimezoneOffset() * MINUTE_MS;
   const offsetMs = Date.parse(`${localTime}Z`) - phoneWallTime;
+  const isOffsetWithin = (limitMs) => Math.abs(offsetMs) <= limitMs;
+  const controllerDate = localTime.slice(0, 10);
   return {
-    controllerDate: localTime.slice(0, 10),
+    controllerDate,
     controllerTime: localTime.slice(11, 16),
     phoneTimestamp: phoneDate.getTime(),
-    isMismatched: Math.abs(offsetMs) > MAX_CLOCK_OFFSET_MS,
+    isMismatched: !isOffsetWithin(MAX_CLOCK_OFFSET_MS),
+    today: isOffsetWithin(MINUTES_PER_DAY * MINUTE_MS)
+      ? controllerDate
+      : new Date(phoneWallTime).toISOString().slice(0, 10),
   };
 }

@@ -2,12 +2,12 @@ import { applyAcknowledgment, EMPTY_EVENT_LOG, mergeEvents } from '@domain/event
 import { createTable } from './createTable';
 import { hasShape, isArrayOfShape } from './recordShapes';
 
+const SEVERITIES = ['info', 'warning', 'alarm'];
 const LOG_SHAPE = { logId: 'string', hasDroppedEvents: 'boolean' };
 const EVENT_SHAPE = {
   logId: 'string',
   eventId: 'number',
   occurredAt: 'number',
-  severity: 'string',
   source: 'string',
   message: 'string',
   active: 'boolean',
@@ -18,7 +18,10 @@ function isEventLog(log) {
   return (
     hasShape(log, LOG_SHAPE) &&
     isArrayOfShape(log.events, EVENT_SHAPE) &&
-    log.events.every(({ ackAt }) => ackAt === null || typeof ackAt === 'number')
+    log.events.every(
+      ({ severity, ackAt }) =>
+        SEVERITIES.includes(severity) && (ackAt === null || typeof ackAt === 'number'),
+    )
   );
 }
 

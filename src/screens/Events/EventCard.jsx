@@ -39,10 +39,10 @@ export function EventCard({ event, currentLogId, isPending, canAcknowledge, onAc
   const { tone, icon } = SEVERITY_STYLES[event.severity];
   const severity = t(`severities.${event.severity}`);
   const isEventActive = isActive(event, currentLogId);
-  const needsAcknowledgment = isUnacknowledged(event, currentLogId);
+  const isInCurrentLog = event.logId === currentLogId;
 
   return (
-    <Card gap="sm" stripeColor={isEventActive || needsAcknowledgment ? tone : 'border'}>
+    <Card gap="sm" stripeColor={isInCurrentLog ? tone : 'border'}>
       <Row>
         <Row fill wrap gap="xs">
           <Badge
@@ -50,7 +50,7 @@ export function EventCard({ event, currentLogId, isPending, canAcknowledge, onAc
             icon={icon}
             label={isEventActive ? t('activeSeverity', { severity }) : severity}
           />
-          {event.logId === currentLogId ? null : <Badge icon="history" label={t('previousLog')} />}
+          {isInCurrentLog ? null : <Badge icon="history" label={t('previousLog')} />}
         </Row>
         <AppText variant="caption" color="textSecondary">
           {formatTime(event.occurredAt)}
@@ -63,7 +63,7 @@ export function EventCard({ event, currentLogId, isPending, canAcknowledge, onAc
         </AppText>
       </Stack>
       {event.ackAt === null ? null : <Acknowledgment event={event} />}
-      {needsAcknowledgment ? (
+      {isUnacknowledged(event, currentLogId) ? (
         <Button
           variant="outlined"
           icon="check"

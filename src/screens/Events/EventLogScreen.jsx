@@ -65,10 +65,7 @@ export function EventLogScreen({ route }) {
       {events.length > 0 && isReading ? <Banner busy message={t('reading')} /> : null}
       {events.length > 0 && !isOnline ? <StoredDataNote message={t('stale')} /> : null}
       {log.hasDroppedEvents ? (
-        <StoredDataNote
-          icon="information-outline"
-          message={t('truncated', { total: log.events.length })}
-        />
+        <StoredDataNote icon="information-outline" message={t('truncated')} />
       ) : null}
     </Stack>
   );

@@ -14,7 +14,7 @@ import { SlotSheet } from './SlotSheet';
 import { useScheduleText } from './useScheduleText';
 import { WeekView } from './WeekView';
 
-/** `onEdit(editContent)` stores an edit in the draft. `today` is the controller's date, if known. */
+/** `onEdit(editContent)` stores an edit in the draft. `today` is unknown before a read. */
 export function ChannelEditor({ channel, today, canEdit, onEdit }) {
   const { t } = useTranslation();
   const { ask } = useDialogs();

@@ -18,8 +18,7 @@ export function CopyDaySheet({ editor, weekday }) {
     <EditSheet
       editor={editor}
       title={t('copy.title', { day: describeWeekday(weekday) })}
-      message={t('copy.message', { slots: describeDay(weekday) })}
-      values={targetWeekdays}
+      message={[t('copy.message'), describeDay(weekday)].join('\n')}
       submitLabel={t('copy.submit')}
       isIncomplete={targetWeekdays.length === 0}
       getEdit={() => (content) => copyDay(content, weekday, targetWeekdays)}

@@ -12,11 +12,10 @@ import { useScheduleText } from './useScheduleText';
 /**
  * A Sheet that stores one edit through `editor`. `getEdit()` gives the function that changes the
  * content, or null to stay open; `deleteEdit` is such a function too. A refused edit is explained
- * above the buttons until `values` changes.
+ * above the buttons; the message stays, because removing it would move the picker under the finger.
  */
 export function EditSheet({
   editor: { canEdit, onEdit, onClose },
-  values,
   submitLabel,
   isIncomplete = false,
   getEdit,
@@ -25,7 +24,7 @@ export function EditSheet({
 }) {
   const { t } = useTranslation('schedule');
   const { describeEditError } = useScheduleText();
-  const [failure, setFailure] = useState(null);
+  const [editError, setEditError] = useState(null);
 
   const [submitEdit] = useAsyncAction(async (getEditContent) => {
     try {
@@ -34,19 +33,15 @@ export function EditSheet({
       await onEdit(editContent);
       onClose();
     } catch (error) {
-      setFailure({ error, values });
+      setEditError(error);
     }
   });
 
   const footer = (
     <Stack fill gap="md">
       {canEdit ? null : <Banner tone="warning" icon="wifi-off" message={t('editingPaused')} />}
-      {failure?.values === values ? (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          message={describeEditError(failure.error)}
-        />
+      {editError ? (
+        <Banner tone="error" icon="alert-circle-outline" message={describeEditError(editError)} />
       ) : null}
       <Row align="stretch">
         {deleteEdit ? (

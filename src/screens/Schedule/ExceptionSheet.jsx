@@ -13,10 +13,8 @@ const MODES = ['off', 'on'];
 export function ExceptionSheet({ editor, today, exception }) {
   const { t } = useTranslation('schedule');
   const { describeDate } = useScheduleText();
-  const [values, setValues] = useState(
-    exception ? { dates: [exception.date], mode: exception.mode } : { dates: [], mode: 'off' },
-  );
-  const { dates, mode } = values;
+  const [dates, setDates] = useState(exception ? [exception.date] : []);
+  const [mode, setMode] = useState(exception?.mode ?? 'off');
   const addLabel = dates.length > 0 ? t('exception.submit', { count: dates.length }) : t('add');
 
   return (
@@ -24,7 +22,6 @@ export function ExceptionSheet({ editor, today, exception }) {
       editor={editor}
       title={exception ? describeDate(exception.date) : t('exception.addTitle')}
       message={exception ? t('exception.editMessage') : null}
-      values={values}
       submitLabel={exception ? t('apply') : addLabel}
       isIncomplete={dates.length === 0}
       getEdit={() => (content) => setExceptions(content, dates, mode)}
@@ -34,14 +31,14 @@ export function ExceptionSheet({ editor, today, exception }) {
         label={t('exception.mode')}
         options={MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
         value={mode}
-        onChange={(nextMode) => setValues({ dates, mode: nextMode })}
+        onChange={setMode}
       />
       {exception ? null : (
         <Calendar
           minDate={today}
           selectedDates={dates}
           markedDates={editor.content.exceptions.map(({ date }) => date)}
-          onToggle={(date) => setValues({ mode, dates: toggleItem(dates, date) })}
+          onToggle={(date) => setDates((selectedDates) => toggleItem(selectedDates, date))}
         />
       )}
     </EditSheet>

@@ -57,7 +57,7 @@ export function ScheduleScreen({ route }) {
           />
           <ChannelEditor
             channel={channel}
-            today={clock?.controllerDate}
+            today={clock?.today}
             canEdit={isCurrent && !isWriting}
             onEdit={editDraft}
           />

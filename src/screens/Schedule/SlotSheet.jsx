@@ -37,7 +37,6 @@ export function SlotSheet({ editor, weekday, slot }) {
     <EditSheet
       editor={editor}
       title={t(slot ? 'slot.editTitle' : 'slot.addTitle', { day: describeWeekday(weekday) })}
-      values={period}
       submitLabel={t(slot ? 'apply' : 'add')}
       getEdit={getEdit}
       deleteEdit={deleteEdit}

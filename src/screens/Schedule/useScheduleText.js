@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { describeError } from '@i18n/describeError';
 import { useFormatter } from '@i18n/useFormatter';
@@ -13,6 +14,13 @@ export function useScheduleText() {
   const describeWeekday = (weekday) => t(`weekdays.${weekday}`);
   const describeSlot = ({ start, end }) => `${start}\u00A0–\u00A0${end}`;
 
+  /** A date that does not exist, as a controller with an unset clock can report, is shown as is. */
+  function describeDate(date, pattern = 'EEE d MMM yyyy') {
+    // parseISO reads a date as local midnight; `new Date` reads it as UTC, which shifts the day.
+    const localDate = parseISO(date);
+    return isValid(localDate) ? formatDate(localDate, pattern) : date;
+  }
+
   function describeEditError(error) {
     if (!RULE_ERROR_CODES.includes(error.code)) return describeError(t, error);
     const { weekday, limit } = error.details;
@@ -26,7 +34,6 @@ export function useScheduleText() {
     describeEditError,
     describeSlots: (slots) => slots.map(describeSlot).join(', ') || t('noSlots'),
     describeChannel: ({ name, channel }) => name.trim() || t('unnamedChannel', { channel }),
-    // parseISO reads a date as local midnight; `new Date` reads it as UTC, which shifts the day.
-    describeDate: (date, pattern = 'EEE d MMM yyyy') => formatDate(parseISO(date), pattern),
+    describeDate,
   };
 }
