@@ -41,7 +41,7 @@ export async function captureEventsOffline(driver) {
     for (let index = 0; index < 2_100; index += 1) controller.raiseEvent({ active: false });
   }, SAMPLE_SERIALS.boilerRoom);
   await setPhoneState({ isWifiOn: true });
-  await waitForText(t('events:truncated', { total: 2_000 }));
+  await waitForText(t('events:truncated'));
   await capture('events-truncated');
   await setPhoneState({ isWifiOn: false });
   await waitForText(t('events:stale'));

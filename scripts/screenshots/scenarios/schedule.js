@@ -114,3 +114,15 @@ export async function captureScheduleOffline(driver) {
   await driver.page.getByText(t('schedule:stale')).scrollIntoViewIfNeeded();
   await capture('schedule-offline');
 }
+
+export async function captureScheduleLoading(driver) {
+  const { t, press, waitForText, loadSampleRecords, capture } = driver;
+  await loadSampleRecords();
+  await press('Boiler room');
+  await waitForText(t('connection:states.connected'));
+  await controlBoilerRoom(driver, 'setMode', 'slow');
+  await press(t('tabs.Schedule'), 'tab');
+  await capture('schedule-loading');
+  await press(t('tabs.Events'), 'tab');
+  await capture('events-loading');
+}
