@@ -1,5 +1,5 @@
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
-import { REFRESH_INTERVAL_MS, TREND_WINDOW_MS } from '@domain/widgetReadings';
+import { TREND_WINDOW_MS } from '@domain/widgetReadings';
 
 const SERIAL = SAMPLE_SERIALS.boilerRoom;
 
@@ -9,31 +9,17 @@ async function openSampleDevice({ t, press, loadSampleRecords, waitForText }, na
   await waitForText(t('connection:states.connected'));
 }
 
-/** Moves the page's clock on by one interval, then reopens the tab, which refreshes at once. */
-function simulateRefreshes(page, refreshCount) {
-  return page.evaluate(
-    async ({ count, intervalMs }) => {
-      const { Date: PageDate, document } = globalThis;
-      const tabs = [...document.querySelectorAll('[role=tablist]')].at(-1).children;
-      const wait = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
-      for (let index = 0; index < count; index += 1) {
-        tabs[1].click();
-        await wait(0);
-        const getPreviousTime = PageDate.now;
-        PageDate.now = () => getPreviousTime() + intervalMs;
-        tabs[0].click();
-        await wait(60);
-      }
-    },
-    { count: refreshCount, intervalMs: REFRESH_INTERVAL_MS },
-  );
-}
-
 export async function captureDashboardTrend(driver) {
+  const { page, controlDevice, capture } = driver;
+  await page.clock.install();
   await openSampleDevice(driver, 'Boiler room');
-  await simulateRefreshes(driver.page, TREND_WINDOW_MS / REFRESH_INTERVAL_MS);
-  await driver.page.waitForTimeout(1_000);
-  await driver.capture('dashboard');
+  await page.clock.runFor(TREND_WINDOW_MS);
+  await capture('dashboard');
+  await controlDevice(SERIAL, 'setMode', 'unreachable');
+  await page.clock.runFor(60_000);
+  await controlDevice(SERIAL, 'setMode', 'normal');
+  await page.clock.runFor(60_000);
+  await capture('dashboard-gap');
 }
 
 export async function captureDashboardStates(driver) {

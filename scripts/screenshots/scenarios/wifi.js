@@ -1,14 +1,17 @@
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
 
 export async function captureWifiSetup(driver) {
-  const { t, press, fillField, waitForText, controlDevice, loadSampleRecords, capture } = driver;
-  await loadSampleRecords();
+  const { t, press, fillField, waitForText, controlDevice, setPhoneState, capture } = driver;
+  await driver.loadSampleRecords();
   await press('Boiler room');
   await press(t('connection:menu.open'));
   await press(t('connection:menu.wifiSetup'));
   await capture('wifi-bluetooth-required');
+  await setPhoneState({ isBluetoothOn: false });
   await press(t('connection:switchTo.ble'));
-  await capture('wifi-connecting');
+  await waitForText(t('connection:turnOnBluetooth'));
+  await capture('wifi-bluetooth-off');
+  await setPhoneState({ isBluetoothOn: true });
   await waitForText('Plant-Room');
   await capture('wifi-networks');
 

@@ -13,14 +13,19 @@ import { WidgetValue } from './WidgetValue';
 const MAX_DIAMETER = 148;
 const STROKE_WIDTH = 12;
 const HEIGHT_RATIO = 0.88;
+const START_ANGLE = 0.75 * Math.PI;
+const FULL_SWEEP_ANGLE = 1.5 * Math.PI;
 
-/** An SVG path of three quarters of a circle, open at the bottom. */
-function createArcPath(diameter) {
+/** An SVG path of `fraction` of the dial: three quarters of a circle, open at the bottom. */
+function createArcPath(diameter, fraction) {
   const center = diameter / 2;
   const radius = center - STROKE_WIDTH / 2;
-  const offset = radius * Math.SQRT1_2;
-  const y = center + offset;
-  return `M${center - offset} ${y} A${radius} ${radius} 0 1 1 ${center + offset} ${y}`;
+  const formatPoint = (angle) =>
+    `${center + radius * Math.cos(angle)} ${center + radius * Math.sin(angle)}`;
+  const sweepAngle = fraction * FULL_SWEEP_ANGLE;
+  const largeArcFlag = sweepAngle > Math.PI ? 1 : 0;
+  const endPoint = formatPoint(START_ANGLE + sweepAngle);
+  return `M${formatPoint(START_ANGLE)} A${radius} ${radius} 0 ${largeArcFlag} 1 ${endPoint}`;
 }
 
 export function GaugeBody({ widget, value, text, unit, textColor, graphColor }) {
@@ -30,7 +35,6 @@ export function GaugeBody({ widget, value, text, unit, textColor, graphColor }) 
   const [diameter, setDiameter] = useState(MAX_DIAMETER);
   const range = getRange(widget);
   const size = { width: diameter, height: diameter * HEIGHT_RATIO };
-  const arcPath = createArcPath(diameter);
 
   function handleLayout({ nativeEvent }) {
     // A hidden tab has no width.
@@ -42,11 +46,10 @@ export function GaugeBody({ widget, value, text, unit, textColor, graphColor }) 
       <View style={size}>
         <Canvas style={size}>
           <Group style="stroke" strokeWidth={STROKE_WIDTH} strokeCap="round">
-            <Path path={arcPath} color={colors.neutralContainer} />
+            <Path path={createArcPath(diameter, 1)} color={colors.neutralContainer} />
             {range && value !== null ? (
               <Path
-                path={arcPath}
-                end={getRangeFraction(value, range)}
+                path={createArcPath(diameter, getRangeFraction(value, range))}
                 color={colors[graphColor]}
               />
             ) : null}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Badge } from '@components/atoms/Badge';
@@ -25,6 +25,7 @@ export function VariablePicker({ deviceId, onSelect, onBack }) {
   const { widgets = [] } = useWidgets(deviceId);
   const isConnected = useSessionState(deviceId, ({ state }) => state === 'connected');
   const [query, setQuery] = useState('');
+  const listRef = useRef(null);
 
   const searchIndex = useMemo(() => {
     const alarmCountVariable = { ...ALARM_COUNT_VARIABLE, name: t('activeAlarms') };
@@ -32,6 +33,11 @@ export function VariablePicker({ deviceId, onSelect, onBack }) {
   }, [variables, t]);
   const matches = useMemo(() => searchVariables(searchIndex, query), [searchIndex, query]);
   const usedRefs = new Set(widgets.map(({ variable }) => variable.ref));
+
+  function changeQuery(text) {
+    setQuery(text);
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function getEmptyStateProps() {
     if (variables) {
@@ -68,10 +74,11 @@ export function VariablePicker({ deviceId, onSelect, onBack }) {
       toolbar={<Toolbar title={t('addWidget')} subtitle={t('picker.subtitle')} onBack={onBack} />}
     >
       <Stack gap="md" style={styles.listHeader}>
-        <SearchField label={t('picker.search')} value={query} onChangeText={setQuery} />
+        <SearchField label={t('picker.search')} value={query} onChangeText={changeQuery} />
         {variables ? null : <ConnectionBanner deviceId={deviceId} />}
       </Stack>
       <FlatList
+        ref={listRef}
         data={matches}
         keyExtractor={({ ref }) => ref}
         renderItem={renderVariable}

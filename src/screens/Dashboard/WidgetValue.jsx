@@ -6,8 +6,8 @@ import { typography } from '@themes/typography';
 const MIN_FONT_SIZE = 15;
 const MAX_FONT_SCALE = 1.3;
 // Average character widths: of the value, relative to its font size, and of the unit, in dp.
-const VALUE_CHARACTER_WIDTH_EM = 0.6;
-const UNIT_CHARACTER_WIDTH = 9;
+const VALUE_CHARACTER_WIDTH_EM = 0.65;
+const UNIT_CHARACTER_WIDTH = 10;
 
 function fitFontSize(width, value, unit) {
   const valueWidth = width - (unit ? (unit.length + 0.5) * UNIT_CHARACTER_WIDTH : 0);

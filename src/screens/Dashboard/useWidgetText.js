@@ -15,8 +15,8 @@ export function useWidgetText() {
     return formatNumber(value, variable.type === 'alarmCount' ? 0 : getDisplayDigits(value));
   }
 
-  function formatRange({ min, max }, unit, formatLimit = formatNumber) {
-    const text = t('range', { min: formatLimit(min), max: formatLimit(max) });
+  function formatRange({ min, max }, unit) {
+    const text = t('range', { min: formatNumber(min), max: formatNumber(max) });
     return unit ? `${text}\u00A0${unit}` : text;
   }
 

@@ -11,7 +11,6 @@ import {
   parseWifiForm,
   wifiFormSchema,
 } from '@domain/wifiForm';
-import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useSessionState } from '@hooks/useDeviceSession';
 import { useDevice } from '@hooks/useDevices';
 import { useDiscardPrompt } from '@hooks/useDiscardPrompt';
@@ -22,6 +21,7 @@ import { JoinProblemBanner } from './JoinProblemBanner';
 import { JoinProgress } from './JoinProgress';
 import { JoinSuccess } from './JoinSuccess';
 import { NetworkList } from './NetworkList';
+import { SendButton } from './SendButton';
 import { WifiForm } from './WifiForm';
 
 /** The form values live here, above every step, so that no step or lost connection clears them. */
@@ -41,7 +41,6 @@ export function WifiSetupScreen({ navigation, route }) {
       return startJoin(parseWifiForm(values));
     },
   });
-  const [submitForm] = useAsyncAction(form.submitForm);
   useDiscardPrompt(join.phase !== 'joined' && hasTypedInput(form.values));
 
   function openForm(networkValues) {
@@ -91,15 +90,7 @@ export function WifiSetupScreen({ navigation, route }) {
     );
   }
   if (isFormOpen) {
-    const sendButton = (
-      <Button
-        fill
-        icon="send"
-        label={t('send')}
-        disabled={!isConnected}
-        onPress={() => submitForm()}
-      />
-    );
+    const sendButton = <SendButton form={form} disabled={!isConnected} />;
     return (
       <Screen key="form" toolbar={toolbar} footer={sendButton}>
         <JoinProblemBanner join={join} />
