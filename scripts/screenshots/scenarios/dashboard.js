@@ -26,6 +26,10 @@ export async function captureDashboardStates(driver) {
   const { t, press, waitForText, controlDevice, setPhoneState, capture } = driver;
   await openSampleDevice(driver, 'Main meter');
   await capture('dashboard-meter');
+  await controlDevice(SAMPLE_SERIALS.meter, 'setVariable', 'POWER_FACTOR', 0);
+  await controlDevice(SAMPLE_SERIALS.meter, 'setVariable', 'L1_VOLTAGE', -12.5);
+  await waitForText(t('dashboard:statuses.belowRange'));
+  await capture('dashboard-below-range');
   await press(t('back'));
   await press('Boiler room');
   await waitForText(t('dashboard:trend.collecting'));
@@ -55,7 +59,10 @@ export async function captureDashboardEditing(driver) {
   await page.mouse.move(40, y + 170, { steps: 12 });
   await page.waitForTimeout(400);
   await page.mouse.up();
+  await page.waitForTimeout(400);
+  await press(t('dashboard:done'));
   await capture('dashboard-reordered');
+  await press(t('dashboard:edit'));
   await press(t('dashboard:removeNamed', { title: 'Pump 1' }));
   await capture('dashboard-remove');
   await press(t('cancel'));

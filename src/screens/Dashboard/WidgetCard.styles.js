@@ -7,7 +7,7 @@ export const useStyles = createUseStyles((colors) => ({
   card: { flexGrow: 1, paddingVertical: spacing.md },
   fill: { flex: 1 },
   tile: { flexGrow: 1 },
-  gauge: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  gauge: { flexGrow: 1, marginTop: spacing.xs, alignItems: 'center', justifyContent: 'center' },
   gaugeCenter: {
     ...OVERLAY,
     justifyContent: 'center',
