@@ -21,10 +21,10 @@ export function getScaledRange(point) {
   return { min: Math.min(...ends), max: Math.max(...ends) };
 }
 
-/** The digits that the coefficients produce, limited to what one raw count can resolve. */
+/** The digits that the coefficients produce, limited to those that tell two raw counts apart. */
 export function getFractionDigits({ coefA, coefB }) {
   const exactDigits = Math.max(countFractionDigits(coefA), countFractionDigits(coefB));
-  const resolutionDigits = Math.ceil(roundResidue(-Math.log10(Math.abs(coefA))));
+  const resolutionDigits = Math.ceil(roundResidue(-Math.log10(Math.abs(coefA) / 2)));
   return Math.min(exactDigits, Math.max(MIN_FRACTION_DIGIT_LIMIT, resolutionDigits));
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
 import { advanceTime, press, renderSampleApp } from './renderApp';
 
@@ -44,4 +44,9 @@ export function listRequests(device, method) {
 
 export function getStatusOption(name) {
   return screen.getByRole('radio', { name });
+}
+
+/** Takes a simulated device out of range, which drops its Bluetooth connection at once. */
+export function makeUnreachable(device) {
+  act(() => device.setMode('unreachable'));
 }

@@ -61,6 +61,7 @@ export function ScanResults({ results, onSelect, onTouchStart, onTouchEnd }) {
         sections={sections}
         keyExtractor={({ bleId }) => bleId}
         stickySectionHeadersEnabled={false}
+        initialNumToRender={20}
         contentContainerStyle={styles.list}
         onTouchStart={onTouchStart}
         onTouchEnd={onTouchEnd}

@@ -3,6 +3,7 @@ import {
   CHANNELS,
   getStatusOption,
   listRequests,
+  makeUnreachable,
   openAirHandler,
   openPoint,
 } from '@tests/support/pointActions';
@@ -70,7 +71,7 @@ describe('status', () => {
 
   test('can be set while disconnected', async () => {
     const { module } = await openDetail('Door switch');
-    module.setMode('unreachable');
+    makeUnreachable(module);
     await advanceTime(11_000);
 
     await press('Fault', 'radio');

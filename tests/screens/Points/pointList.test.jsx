@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { CHANNELS, listRequests, openAirHandler, openPoint } from '@tests/support/pointActions';
-import { advanceTime, press, restartApp } from '@tests/support/renderApp';
+import {
+  CHANNELS,
+  listRequests,
+  makeUnreachable,
+  openAirHandler,
+  openPoint,
+} from '@tests/support/pointActions';
+import { advanceTime, press, restartApp, setPhoneState } from '@tests/support/renderApp';
 
 function getRow(name) {
   return screen.getByRole('button', { name });
@@ -43,7 +49,7 @@ test('shows a device fault instead of a number', async () => {
 test('marks a reading older than 10 s as stale', async () => {
   const { module } = await openAirHandler();
 
-  module.setMode('unreachable');
+  makeUnreachable(module);
   await advanceTime(10_000);
 
   expect(getRow('Supply water')).toHaveTextContent(/Stale/);
@@ -51,10 +57,9 @@ test('marks a reading older than 10 s as stale', async () => {
 
 test('shows the last readings as stale after a restart without a connection', async () => {
   const environment = await openAirHandler();
-  environment.phone.setState({ appState: 'background' });
-  await advanceTime(100);
-  environment.module.setMode('unreachable');
-  environment.phone.setState({ appState: 'active' });
+  await setPhoneState(environment, { appState: 'background' });
+  makeUnreachable(environment.module);
+  await setPhoneState(environment, { appState: 'active' });
 
   await restartApp(environment);
   await press('AHU 1 panel');

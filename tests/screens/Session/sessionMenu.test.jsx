@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
 import { openAirHandler } from '@tests/support/pointActions';
 import {
@@ -79,7 +79,7 @@ test('Disconnect closes the link and offers to connect again', async () => {
 test('a changed password is asked for, and the session resumes', async () => {
   const { module } = await openAirHandler();
   module.setPassword('changed');
-  module.reboot();
+  act(() => module.reboot());
   await advanceTime(2000);
 
   await press('Enter password');
