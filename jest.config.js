@@ -52,7 +52,8 @@ module.exports = {
       ...commonOptions,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/tests/**/*.test.js', `!${NATIVE_ADAPTER_TESTS}`],
+      testMatch: ['<rootDir>/tests/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/tests/services/native/'],
     },
     createPhoneProject('ios', [
       '<rootDir>/tests/**/*.test.jsx',

@@ -19,7 +19,7 @@ beforeAll(() => {
   NativeModules.BlePlx = { createClient };
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../../index');
-  RootComponent = registerComponent.mock.calls[0][1]();
+  RootComponent = registerComponent.mock.lastCall[1]();
 });
 
 async function bootApp() {
