@@ -72,6 +72,7 @@ export function ReportEditor({ toolbar, deviceId, points, records }) {
         {hasRows ? <ReadingTimeRow deviceId={deviceId} period={report.readingPeriod} /> : null}
         <ChoiceRow
           role="switch"
+          icon="format-list-checks"
           title={t('includeUntested')}
           description={t('untestedCount', { count: report.totals.untested })}
           checked={includesUntested}
@@ -81,7 +82,7 @@ export function ReportEditor({ toolbar, deviceId, points, records }) {
       </ListGroup>
 
       <SectionHeader title={t('details')} />
-      <ReportFields reportForm={reportForm} format={format} />
+      <ReportFields form={reportForm.form} inputRefs={reportForm.inputRefs} format={format} />
       {hasRows ? <ReportPreview rows={report.rows} /> : null}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { createRef, useState } from 'react';
 import { reportFormSchema } from '@domain/report/reportFormSchema';
 import { useDiscardPrompt } from '@hooks/useDiscardPrompt';
 import { useSettings } from '@hooks/useSettings';
@@ -12,21 +12,13 @@ export function useReportForm(latestRecord) {
   const [initialValues] = useState({ site: latestRecord?.site ?? '', initials, notes: '' });
   const [exportedValues, setExportedValues] = useState(initialValues);
   const form = useFormik({ initialValues, validationSchema: reportFormSchema });
-  const inputsRef = useRef({});
+  const [inputRefs] = useState(() =>
+    Object.fromEntries(FIELD_NAMES.map((name) => [name, createRef()])),
+  );
   const details = reportFormSchema.cast(form.values);
   useDiscardPrompt(
     FIELD_NAMES.some((name) => details[name] !== '' && details[name] !== exportedValues[name]),
   );
-
-  function getFieldProps(name) {
-    return {
-      form,
-      name,
-      ref(input) {
-        inputsRef.current[name] = input;
-      },
-    };
-  }
 
   /** Resolves to the trimmed values, or to null after focusing the first invalid field. */
   async function validateDetails() {
@@ -34,7 +26,7 @@ export function useReportForm(latestRecord) {
     const invalidName = FIELD_NAMES.find((name) => errors[name]);
     if (!invalidName) return details;
     form.setFieldTouched(invalidName, true, false);
-    inputsRef.current[invalidName].focus();
+    inputRefs[invalidName].current.focus();
     return null;
   }
 
@@ -43,5 +35,5 @@ export function useReportForm(latestRecord) {
     setExportedValues(({ notes }) => (record.format === 'csv' ? { ...record, notes } : record));
   }
 
-  return { getFieldProps, validateDetails, markExported };
+  return { form, inputRefs, validateDetails, markExported };
 }

@@ -69,6 +69,7 @@ export function useReportReview(deviceId) {
         ),
       ),
       confirmLabel: t('exportAnyway'),
+      variant: 'tonal',
     });
   }
 

@@ -1,10 +1,12 @@
 import { LAYOUT } from './pageStyles';
-import { wrapText } from './wrapText';
+import { getTextWidth, wrapText } from './wrapText';
 
 /*
  * A block is `{ html, height }` and is never split across pages. A section is
  * `{ title?, headHeight, blocks, renderBody(blocksHtml) }`. Every function here takes plain text.
  */
+
+export const NO_VALUE = '—';
 
 const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
@@ -14,6 +16,11 @@ export function escapeHtml(text) {
 
 function wrapToWidth(text, width) {
   return wrapText(text, (width - 2 * LAYOUT.cellPaddingX) / LAYOUT.fontSize);
+}
+
+/** The width of a cell that holds `text` on one line. */
+export function getCellWidth(text) {
+  return Math.ceil(getTextWidth(text) * LAYOUT.fontSize) + 2 * LAYOUT.cellPaddingX;
 }
 
 function createTextBlock(text, width) {

@@ -1,4 +1,4 @@
-import { createFactsBlock, createSection, escapeHtml } from './blocks';
+import { createFactsBlock, createSection, escapeHtml, NO_VALUE } from './blocks';
 import { LAYOUT } from './pageStyles';
 
 const TOTAL_STATUSES = ['ok', 'fault', 'untested', 'notUsed'];
@@ -8,7 +8,7 @@ export function createSummarySection(report, { t, formatter, text }) {
   const { site, initials, device, createdAt, readingPeriod, isLive, totals, rows } = report;
 
   function createFact(name, factText, share) {
-    return { label: t(`report:pdf.${name}`), text: factText || '—', share };
+    return { label: t(`report:pdf.${name}`), text: factText || NO_VALUE, share };
   }
 
   function renderTotal(label, count, status) {

@@ -1,14 +1,23 @@
 import { getPointName, getTerminalName, isAnalog } from '@domain/points';
 import { groupRowsByKind } from '@domain/report/buildReport';
-import { createTableSection, createTextSection } from './blocks';
+import { createTableSection, createTextSection, getCellWidth, NO_VALUE } from './blocks';
 import { LAYOUT } from './pageStyles';
 
-const NO_VALUE = '—';
+const MAX_COEFFICIENT_WIDTH = 130;
+const MAX_UNIT_WIDTH = 70;
 
 /** The forced outputs, the device faults and one table per kind of point. */
 export function createTableSections(report, { t, formatter, text }) {
   function createColumn(name, width, getText, options) {
     return { label: t(`report:columns.${name}`), width, getText, ...options };
+  }
+
+  /** Widens `column` up to `maxWidth`, so that a number or a unit is not split across lines. */
+  function fitColumn(column, maxWidth) {
+    const cellWidths = report.rows
+      .filter(({ point }) => isAnalog(point))
+      .map((row) => getCellWidth(column.getText(row)));
+    return { ...column, width: Math.min(maxWidth, Math.max(column.width, ...cellWidths)) };
   }
 
   /** Puts channel, terminal and label before `otherColumns`. The label takes the free width. */
@@ -37,21 +46,28 @@ export function createTableSections(report, { t, formatter, text }) {
     className: 'strong',
     getClassName: ({ point }) => point.status,
   });
-  const resultColumns = [
-    createColumn('value', 94, formatValueCell, {
-      className: 'numeric strong',
-      getClassName: getFaultClassName,
-    }),
-    createColumn('unit', 54, ({ point }) => (isAnalog(point) ? point.unit : '')),
+  const valueColumn = createColumn('value', 94, formatValueCell, {
+    className: 'numeric strong',
+    getClassName: getFaultClassName,
+  });
+  const unitColumn = fitColumn(
+    createColumn('unit', 48, ({ point }) => point.unit),
+    MAX_UNIT_WIDTH,
+  );
+  const coefficientColumns = ['coefA', 'coefB'].map((name) =>
+    fitColumn(
+      createColumn(name, 82, ({ point }) => formatter.formatNumber(point[name]), {
+        className: 'numeric',
+      }),
+      MAX_COEFFICIENT_WIDTH,
+    ),
+  );
+  const analogColumns = [...coefficientColumns, valueColumn, unitColumn, statusColumn];
+  // The blank column keeps the values of all tables aligned.
+  const digitalColumns = [
+    valueColumn,
+    { ...unitColumn, label: '', getText: () => '' },
     statusColumn,
-  ];
-  const coefficientColumns = [
-    createColumn('coefA', 102, ({ point }) => formatter.formatNumber(point.coefA), {
-      className: 'numeric',
-    }),
-    createColumn('coefB', 82, ({ point }) => formatter.formatNumber(point.coefB), {
-      className: 'numeric',
-    }),
   ];
 
   function createFindingSection(name, rows, columns, getRowClassName) {
@@ -72,16 +88,13 @@ export function createTableSections(report, { t, formatter, text }) {
       title: text.formatKind(kind),
       rows,
       getRowClassName: getForceClassName,
-      columns: prependPointColumns([
-        ...(isAnalog({ kind }) ? coefficientColumns : []),
-        ...resultColumns,
-      ]),
+      columns: prependPointColumns(isAnalog({ kind }) ? analogColumns : digitalColumns),
     });
   }
 
   const forceColumns = [
-    createColumn('forcedValue', 102, text.formatForcedValue, { className: 'strong' }),
-    createColumn('force', 312, ({ force }) => text.describeForce(force)),
+    createColumn('forcedValue', 130, text.formatForcedValue, { className: 'strong' }),
+    createColumn('force', 264, ({ force }) => text.describeForce(force)),
   ];
   const faultColumns = [
     createColumn('fault', 148, text.formatReading, {

@@ -19,7 +19,8 @@ function getCharacterWidth(character) {
   return WIDTH_BY_CHARACTER.get(character) ?? DEFAULT_WIDTH;
 }
 
-function getTextWidth(text) {
+/** An upper bound, in em. */
+export function getTextWidth(text) {
   let width = 0;
   for (const character of text) width += getCharacterWidth(character);
   return width;
