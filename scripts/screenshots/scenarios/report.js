@@ -88,14 +88,14 @@ export async function captureSettings(driver) {
   const { t, press, fillField, waitForText, capture } = driver;
   await press(t('tabs.Settings'), 'tab');
   await capture('settings');
-  await press(t('settings:initials.title'));
+  await press(t('settings:initials.label'));
   await fillField(t('settings:initials.label'), 'Too long');
   await press(t('save'));
   await waitForText(t('validation.tooLong', { count: 6 }));
   await capture('settings-initials-invalid');
   await fillField(t('settings:initials.label'), 'JM');
   await press(t('save'));
-  await scrollToText(driver, t('settings:initials.title'), 'start');
+  await scrollToText(driver, t('settings:exportFormat.title'), 'center');
   await capture('settings-reports');
   await scrollToText(driver, t('settings:about.nobody.title'), 'start');
   await capture('settings-about');

@@ -4,17 +4,18 @@ import { FormField } from '@components/molecules/FormField';
 
 export function ReportFields({ form, inputRefs, format }) {
   const { t } = useTranslation('report');
+  const { site: siteRef, initials: initialsRef, notes: notesRef } = inputRefs;
   return (
     <Card gap="md">
       <FormField
-        ref={inputRefs.site}
+        ref={siteRef}
         form={form}
         name="site"
         label={t('fields.site')}
         autoCapitalize="words"
       />
       <FormField
-        ref={inputRefs.initials}
+        ref={initialsRef}
         form={form}
         name="initials"
         type="verbatim"
@@ -22,7 +23,7 @@ export function ReportFields({ form, inputRefs, format }) {
         label={t('fields.initials')}
       />
       <FormField
-        ref={inputRefs.notes}
+        ref={notesRef}
         form={form}
         name="notes"
         multiline

@@ -56,7 +56,7 @@ export function SettingsScreen() {
       <ListGroup>
         <ListRow
           icon="account-hard-hat-outline"
-          title={t('initials.title')}
+          title={t('initials.label')}
           badge={
             <Badge
               label={settings.initials || t('initials.notSet')}

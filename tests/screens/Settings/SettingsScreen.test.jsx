@@ -17,7 +17,7 @@ async function renderSettings() {
 }
 
 async function saveInitials(text) {
-  await press(/Technician initials/);
+  await press(/^Initials/);
   await fillField('Initials', text);
   await press('Save');
 }

@@ -13,9 +13,11 @@ function createSignatureSection(t) {
       (party) => `<div><b>${escapeHtml(t(`report:pdf.${party}`))}</b><small>${hint}</small></div>`,
     )
     .join('');
-  return createSection([
+  const section = createSection([
     { height: LAYOUT.signaturesHeight, html: `<div class="signatures">${linesHtml}</div>` },
   ]);
+  // Nobody should sign an otherwise empty page.
+  return { ...section, keepsWithPrevious: true };
 }
 
 function renderFragment(t, { section, blocks, isContinued }) {

@@ -30,3 +30,9 @@ test('a head moves to the next page with its first block', () => {
     [1],
   ]);
 });
+
+test('a section that keeps with the previous one takes its last blocks to a new page', () => {
+  const signatures = { ...createSection(1), keepsWithPrevious: true };
+
+  expect(countBlocks(paginateSections([createSection(7), signatures], 100))).toEqual([[3], [4, 1]]);
+});
