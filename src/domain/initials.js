@@ -1,5 +1,5 @@
 import { createTextSchema } from './validation';
 
-export const MAX_INITIALS_LENGTH = 6;
+const MAX_INITIALS_LENGTH = 6;
 
 export const initialsSchema = createTextSchema(MAX_INITIALS_LENGTH);
