@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useRuntime } from '@context/RuntimeContext';
 import { usePhoneStatus } from './usePhoneStatus';
 
@@ -20,7 +21,7 @@ function useBluetoothPermission(attemptCount) {
 }
 
 /**
- * Scans while `isEnabled` and in the foreground. Returns the scanner's `status` and `devices`.
+ * Scans while `isEnabled` and in the foreground. `resultStore` holds the scanner's `devices`.
  * Between `freeze` and `unfreeze` the result stays as it is, so that no row moves under a finger.
  */
 export function useBluetoothScan(isEnabled) {
@@ -28,9 +29,10 @@ export function useBluetoothScan(isEnabled) {
   const isForeground = usePhoneStatus((phone) => phone.isForeground);
   const [attemptCount, setAttemptCount] = useState(0);
   const isGranted = useBluetoothPermission(attemptCount);
-  const [result, setResult] = useState({ status: 'starting', devices: [] });
+  const [resultStore] = useState(() => createStore(() => ({ status: 'starting', devices: [] })));
+  const status = useStore(resultStore, (result) => result.status);
   const isFrozenRef = useRef(false);
-  const latestResultRef = useRef(result);
+  const latestResultRef = useRef(resultStore.getState());
   const shouldScan = isEnabled && isGranted && isForeground;
 
   useEffect(() => {
@@ -38,9 +40,9 @@ export function useBluetoothScan(isEnabled) {
     isFrozenRef.current = false;
     return linkFactory.getScanner().watchDevices((nextResult) => {
       latestResultRef.current = nextResult;
-      if (!isFrozenRef.current) setResult(nextResult);
+      if (!isFrozenRef.current) resultStore.setState(nextResult);
     });
-  }, [linkFactory, shouldScan, attemptCount]);
+  }, [linkFactory, resultStore, shouldScan, attemptCount]);
 
   function freeze() {
     isFrozenRef.current = true;
@@ -48,12 +50,12 @@ export function useBluetoothScan(isEnabled) {
 
   function unfreeze() {
     isFrozenRef.current = false;
-    setResult(latestResultRef.current);
+    resultStore.setState(latestResultRef.current);
   }
 
   return {
-    status: isGranted === false ? 'unauthorized' : result.status,
-    devices: result.devices,
+    status: isGranted === false ? 'unauthorized' : status,
+    resultStore,
     attemptCount,
     retry: () => setAttemptCount(attemptCount + 1),
     freeze,

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@components/atoms/AppText';
 import { SegmentedToggle } from '@components/atoms/SegmentedToggle';
 import { DeviceIllustration } from '@components/molecules/DeviceIllustration';
@@ -34,18 +36,25 @@ function NoResults() {
   );
 }
 
-export function ScanResults({ results, onSelect, onTouchStart, onTouchEnd }) {
+/** Ids only, so that a new signal strength renders its own row and not the list. */
+function useBleIds(resultStore, supportStatus, filter) {
+  const isListed = (result) =>
+    result.supportStatus === supportStatus && (filter === 'all' || result.kind === filter);
+  return useStore(
+    resultStore,
+    useShallow(({ devices }) => devices.filter(isListed).map(({ bleId }) => bleId)),
+  );
+}
+
+export function ScanResults({ resultStore, onSelect, onTouchStart, onTouchEnd }) {
   const { t } = useTranslation('devices');
   const styles = useStyles();
   const [filter, setFilter] = useState('all');
   const savedSerials = new Set(useDevices().map(({ serial }) => serial));
-  const visibleResults = results.filter(({ kind }) => filter === 'all' || kind === filter);
-  const sections = ['supported', 'unsupported']
-    .map((key) => ({
-      key,
-      data: visibleResults.filter(({ supportStatus }) => supportStatus === key),
-    }))
-    .filter(({ data }) => data.length > 0);
+  const sections = [
+    { key: 'supported', data: useBleIds(resultStore, 'supported', filter) },
+    { key: 'unsupported', data: useBleIds(resultStore, 'unsupported', filter) },
+  ].filter(({ data }) => data.length > 0);
 
   return (
     <>
@@ -59,7 +68,7 @@ export function ScanResults({ results, onSelect, onTouchStart, onTouchEnd }) {
       </View>
       <SectionList
         sections={sections}
-        keyExtractor={({ bleId }) => bleId}
+        keyExtractor={(bleId) => bleId}
         stickySectionHeadersEnabled={false}
         initialNumToRender={20}
         contentContainerStyle={styles.list}
@@ -75,7 +84,12 @@ export function ScanResults({ results, onSelect, onTouchStart, onTouchEnd }) {
         )}
         renderItem={({ item, index, section }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <ScanRow result={item} isSaved={savedSerials.has(item.serial)} onSelect={onSelect} />
+            <ScanRow
+              resultStore={resultStore}
+              bleId={item}
+              savedSerials={savedSerials}
+              onSelect={onSelect}
+            />
           </ListGroupItem>
         )}
         ListEmptyComponent={NoResults}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { AppIcon } from '@components/atoms/AppIcon';
 import { AppText } from '@components/atoms/AppText';
 import { Badge } from '@components/atoms/Badge';
@@ -12,9 +13,14 @@ function countSignalBars(rssi) {
   return rssi >= -80 ? 2 : 1;
 }
 
-export function ScanRow({ result, isSaved, onSelect }) {
+export function ScanRow({ resultStore, bleId, savedSerials, onSelect }) {
   const { t } = useTranslation('devices');
   const { formatNumber } = useFormatter();
+  const result = useStore(resultStore, ({ devices }) =>
+    devices.find((device) => device.bleId === bleId),
+  );
+  if (!result) return null;
+
   const { model, kind, serial, rssi, supportStatus, reason } = result;
 
   if (supportStatus === 'unsupported') {
@@ -31,7 +37,11 @@ export function ScanRow({ result, isSaved, onSelect }) {
     <ListRow
       icon={getDeviceIcon(result)}
       title={model}
-      badge={isSaved ? <Badge tone="primary" icon="check" label={t('scan.saved')} /> : null}
+      badge={
+        savedSerials.has(serial) ? (
+          <Badge tone="primary" icon="check" label={t('scan.saved')} />
+        ) : null
+      }
       description={`${t(`connection:kinds.${kind}`)} · ${serial}`}
       onPress={() => onSelect(result)}
       right={

@@ -32,7 +32,7 @@ export function ScanScreen({ navigation }) {
       {isSearching ? (
         <ScanResults
           key={scan.attemptCount}
-          results={scan.devices}
+          resultStore={scan.resultStore}
           onSelect={select}
           onTouchStart={scan.freeze}
           onTouchEnd={scan.unfreeze}
