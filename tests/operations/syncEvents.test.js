@@ -1,6 +1,7 @@
 import { acknowledgeEvent } from '@operations/acknowledgeEvent';
 import { syncEvents } from '@operations/syncEvents';
 import { connectController } from '@tests/support/connectController';
+import { interceptRequests } from '@tests/support/interceptRequests';
 
 let runtime;
 let deviceId;
@@ -14,14 +15,13 @@ const getLog = () => runtime.repositories.eventLogs.get(deviceId);
 
 /** Calls `action` when the controller has executed its `requestNumber`th request from now. */
 function runAtRequest(requestNumber, action) {
-  const { handleHttpRequest } = controller;
   let requestCount = 0;
-  controller.handleHttpRequest = (request) => {
-    const response = handleHttpRequest(request);
+  interceptRequests(controller).setHandler(({ deliver }) => {
+    const response = deliver();
     requestCount += 1;
     if (requestCount === requestNumber) action();
     return response;
-  };
+  });
 }
 
 afterEach(() => runtime.dispose());

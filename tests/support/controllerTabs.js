@@ -30,7 +30,3 @@ export async function renderControllerTab(
   await openControllerTab(tabName);
   return { ...environment, controller };
 }
-
-export function countRequests(controller, expectedMethod) {
-  return controller.requestLog.filter(({ method }) => method === expectedMethod).length;
-}

@@ -12,7 +12,8 @@ import { useScheduleText } from './useScheduleText';
 /**
  * A Sheet that stores one edit through `editor`. `getEdit()` gives the function that changes the
  * content, or null to stay open; `deleteEdit` is such a function too. A refused edit is explained
- * above the buttons; the message stays, because removing it would move the picker under the finger.
+ * above the buttons; the message stays, because removing it would shift the picker during a
+ * correction.
  */
 export function EditSheet({
   editor: { canEdit, onEdit, onClose },

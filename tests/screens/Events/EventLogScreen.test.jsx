@@ -1,9 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  countRequests,
-  openControllerTab,
-  renderControllerTab,
-} from '@tests/support/controllerTabs';
+import { countRequests } from '@tests/services/deviceLink/linkHarness';
+import { openControllerTab, renderControllerTab } from '@tests/support/controllerTabs';
 import { advanceTime, fillField, press, restartApp, setPhoneState } from '@tests/support/renderApp';
 
 const LOCKOUT_EVENT_ID = 7;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { countRequests, openControllerTab } from '@tests/support/controllerTabs';
+import { countRequests } from '@tests/services/deviceLink/linkHarness';
+import { openControllerTab } from '@tests/support/controllerTabs';
 import { press, restartApp, setPhoneState } from '@tests/support/renderApp';
 import { addSlot, renderSchedule } from '@tests/support/scheduleSteps';
 

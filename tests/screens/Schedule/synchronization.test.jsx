@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { countRequests, renderControllerTab } from '@tests/support/controllerTabs';
+import { countRequests } from '@tests/services/deviceLink/linkHarness';
+import { renderControllerTab } from '@tests/support/controllerTabs';
 import { advanceTime, press, setPhoneState } from '@tests/support/renderApp';
 import { addSlot, renderSchedule } from '@tests/support/scheduleSteps';
 
