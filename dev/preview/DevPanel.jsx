@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { Pressable, ScrollView, Text, View } from 'react-native';
 import { useStore } from 'zustand';
+import { CAMERA_FAULTS } from '@dev/fakes/createFakeCamera';
+import { SERVER_MODES } from '@dev/fakes/createFakeDownloader';
+import { SAMPLE_LABELS } from '@dev/samples/sampleLabels';
 import { DEVICE_MODES } from '@dev/simulator/createSimulatedDevice';
 import { styles } from './Preview.styles';
 
@@ -62,6 +65,26 @@ function DeviceEntry({ device }) {
   );
 }
 
+/** One button per value of `values`, which sets the property `name` of `store`. */
+function StoreChoice({ title, store, name, values }) {
+  const selectedValue = useStore(store, (state) => state[name]);
+  return (
+    <>
+      <Text style={styles.heading}>{title}</Text>
+      <View style={styles.buttons}>
+        {values.map((value) => (
+          <PanelButton
+            key={value}
+            label={value}
+            isActive={value === selectedValue}
+            onPress={() => store.setState({ [name]: value })}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
 function NoteList({ title, notes }) {
   return (
     <>
@@ -74,7 +97,7 @@ function NoteList({ title, notes }) {
 }
 
 export function DevPanel({ environment }) {
-  const { phone, site } = environment;
+  const { phone, site, cameraStore, documentationServer } = environment;
   const phoneState = useStore(phone);
   const isInBackground = phoneState.appState === 'background';
 
@@ -102,6 +125,19 @@ export function DevPanel({ environment }) {
           />
         ))}
       </View>
+      <StoreChoice
+        title="Label in front of the camera"
+        store={cameraStore}
+        name="labelName"
+        values={Object.keys(SAMPLE_LABELS)}
+      />
+      <StoreChoice title="Camera fault" store={cameraStore} name="fault" values={CAMERA_FAULTS} />
+      <StoreChoice
+        title="Documentation server"
+        store={documentationServer.store}
+        name="mode"
+        values={SERVER_MODES}
+      />
       <Text style={styles.heading}>Simulated devices</Text>
       {site.devices.map((device) => (
         <DeviceEntry key={device.serial} device={device} />

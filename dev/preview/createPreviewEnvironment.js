@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { createStore } from 'zustand/vanilla';
 import { createFakeEnvironment } from '@dev/fakes/createFakeEnvironment';
 import { loadSampleRecords } from '@dev/samples/loadSampleRecords';
+import { addPreviewViews } from './addPreviewViews';
 import { presentSharedFile } from './presentSharedFile';
 
 const KEY_PREFIX = 'preview/';
@@ -32,6 +33,7 @@ export function createPreviewEnvironment() {
 
   return {
     ...environment,
+    services: addPreviewViews(environment),
     appStore,
     restartApp,
     resetToFreshInstall: () => restartApp(eraseStorage),

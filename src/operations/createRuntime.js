@@ -1,8 +1,10 @@
+import { createStore } from 'zustand/vanilla';
 import { createI18n } from '@i18n/createI18n';
 import { createRepositories } from '@repositories/createRepositories';
 import { createLinkFactory } from '@sessions/createLinkFactory';
 import { createPhoneStatus } from '@sessions/createPhoneStatus';
 import { createSessionManager } from '@sessions/createSessionManager';
+import { cancelAllDownloads, deletePartialDownloads } from './downloads';
 
 /**
  * Loads the start-up records and builds the state of one app instance. The result is the first
@@ -11,6 +13,8 @@ import { createSessionManager } from '@sessions/createSessionManager';
 export async function createRuntime(services) {
   const repositories = createRepositories(services);
   await repositories.loadStartupRecords();
+  // A kill can leave these files behind. Failing to delete them must not stop the launch.
+  await Promise.allSettled([deletePartialDownloads({ services }), services.photos.clearCache()]);
 
   const i18n = createI18n(repositories.settings.get().language);
   const stopFollowingLanguage = repositories.settings.store.subscribe(() => {
@@ -27,10 +31,12 @@ export async function createRuntime(services) {
     phoneStore: phoneStatus.store,
   });
   sessions.restoreForces();
+  const transferStore = createStore(() => ({}));
 
   async function dispose() {
     stopFollowingLanguage();
     stopPhoneStatus();
+    cancelAllDownloads({ transferStore });
     await sessions.dispose();
   }
 
@@ -41,6 +47,7 @@ export async function createRuntime(services) {
     phoneStore: phoneStatus.store,
     linkFactory,
     sessions,
+    transferStore,
     dispose,
   };
 }

@@ -6,9 +6,15 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { appState } from './appState';
 import { checkBluetoothPermission, getBleManager, requestBluetoothPermission } from './bluetooth';
+import { camera } from './camera';
+import { downloader } from './downloader';
+import { fileReader } from './fileReader';
 import { files } from './files';
 import { createNetwork } from './network';
+import { PdfView } from './PdfView';
+import { photos } from './photos';
 import { printToPdf } from './print';
+import { recognizeText } from './recognizeText';
 import { secureStorage } from './secureStorage';
 import { shareFile } from './share';
 import { systemSettings } from './systemSettings';
@@ -19,15 +25,21 @@ export function createNativeServices() {
   return {
     appState,
     appVersion: Constants.expoConfig.version,
+    camera,
     checkBluetoothPermission,
     createUuid: randomUUID,
+    downloader,
     fetch: (url, options) => globalThis.fetch(url, options),
+    fileReader,
     files,
     getBleManager,
     getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
     hideSplashScreen: SplashScreen.hide,
     network: createNetwork(),
+    PdfView,
+    photos,
     printToPdf,
+    recognizeText,
     requestBluetoothPermission,
     secureStorage,
     shareFile,

@@ -1,0 +1,16 @@
+import { files } from './files';
+import { LocalWebView } from './LocalWebView';
+
+/** WebKit shows a local PDF by itself, with pinch zoom. */
+export function PdfView({ path, onLoad, onError }) {
+  const uri = files.getUri(path);
+  return (
+    <LocalWebView
+      uri={uri}
+      allowingReadAccessToURL={uri}
+      allowsLinkPreview={false}
+      onLoad={onLoad}
+      onError={onError}
+    />
+  );
+}
