@@ -7,6 +7,7 @@ import { AppText } from '@components/atoms/AppText';
 import { IconTile } from '@components/atoms/IconTile';
 import { Row } from '@components/atoms/Row';
 import { spacing } from '@themes/tokens';
+import { useDoubleTapShield } from './DoubleTapShield';
 import { useStyles } from './Sheet.styles';
 
 /**
@@ -19,6 +20,7 @@ export function Sheet({ icon, tone, title, message, footer, onDismiss, children 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  useDoubleTapShield();
   return (
     <Portal>
       <Modal

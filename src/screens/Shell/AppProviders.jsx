@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { DoubleTapShield } from '@components/organisms/DoubleTapShield';
 import { ToastHost } from '@components/organisms/ToastHost';
 import { createDialogQueue, DialogContext } from '@context/DialogContext';
 import { RuntimeContext } from '@context/RuntimeContext';
@@ -26,7 +27,9 @@ export function AppProviders({ runtime, children }) {
     <RuntimeContext value={runtime}>
       <DialogContext value={dialogQueue}>
         <I18nextProvider i18n={runtime.i18n}>
-          <ThemedContent>{children}</ThemedContent>
+          <DoubleTapShield>
+            <ThemedContent>{children}</ThemedContent>
+          </DoubleTapShield>
         </I18nextProvider>
       </DialogContext>
     </RuntimeContext>
