@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
-import '@tests/support/mockScrollViewTag';
 import {
   advanceTime,
   openDevice,

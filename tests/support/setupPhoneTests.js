@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 require('react-native-reanimated').setUpTests();
 
@@ -13,6 +14,9 @@ jest.mock(
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// The ScrollView mock has no native tag, and Reanimated warns when it cannot follow its offset.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 // In fake time: long enough for a Bluetooth connection.
 configure({ asyncUtilTimeout: 4000 });

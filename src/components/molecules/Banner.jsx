@@ -38,7 +38,7 @@ export function Banner({ tone = 'primary', icon, busy, title, message, actions =
         </Stack>
       </Row>
       {actions.length > 0 ? (
-        <Row wrap gap="xs" justify="flex-end" style={styles.actions}>
+        <Row wrap justify="flex-end" style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} variant="text" color={content} {...action} />
           ))}
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.md, paddingRight: spacing.sm },
   wideContent: { flexBasis: '100%' },
   message: { fontSize: 14, lineHeight: 20 },
-  actions: { maxWidth: '100%' },
+  actions: { maxWidth: '100%', rowGap: 0, columnGap: 0 },
 });

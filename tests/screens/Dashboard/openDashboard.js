@@ -3,7 +3,6 @@ import { BOILER_ROOM_WIDGETS } from '@dev/samples/sampleWidgets';
 import { saveSampleDevice } from '@dev/samples/saveSampleDevice';
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
 import { createRepositories } from '@repositories/createRepositories';
-import '@tests/support/mockScrollViewTag';
 import { launchApp, openDevice } from '@tests/support/renderApp';
 
 /** Opens the boiler room controller with `widgets`. `values` fixes its variables by ref. */
