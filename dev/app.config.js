@@ -8,5 +8,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/images/icon.png' },
+  web: { favicon: './favicon.png' },
 };
