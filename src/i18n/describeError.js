@@ -4,6 +4,6 @@
  */
 export function describeError(t, error) {
   const { code, details } = error;
-  const keys = [`errorReasons.${details?.reason}`, `errors.${code}`, 'errors.unexpected'];
-  return t(keys, { ns: 'connection', replace: details });
+  const keys = [`reasons.${details?.reason}`, `codes.${code}`, 'codes.unexpected'];
+  return t(keys, { ns: 'errors', replace: details });
 }

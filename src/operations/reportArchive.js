@@ -20,11 +20,11 @@ async function writeReportFile({ services, i18n }, report, { format, filePath })
   const { files, printToPdf } = services;
   if (format === 'csv') {
     const csv = buildReportCsv(report, i18n);
-    await rejectWithCode('storageFailed', filePath, files.writeText(filePath, csv));
+    await rejectWithCode('fileWriteFailed', filePath, files.writeText(filePath, csv));
   } else {
     const html = buildReportHtml(report, i18n);
     const uri = await rejectWithCode('printFailed', filePath, printToPdf(html));
-    await rejectWithCode('storageFailed', filePath, files.importFile(uri, filePath));
+    await rejectWithCode('fileWriteFailed', filePath, files.importFile(uri, filePath));
   }
 }
 

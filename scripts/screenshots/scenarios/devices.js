@@ -26,14 +26,14 @@ export async function captureScan({
   await controlDevice(SAMPLE_SERIALS.airHandler, 'setMode', 'slow');
   await press(SAMPLE_SERIALS.airHandler);
   await capture('scan-connecting');
-  await waitForText(t('connection:errors.timeout'));
+  await waitForText(t('errors:codes.timeout'));
   await capture('scan-failure');
   await press(t('cancel'));
 
   await press(SAMPLE_SERIALS.protectedModule);
   await fillField(t('connection:password.label'), 'wrong');
   await press(t('connection:connect'));
-  await waitForText(t('connection:errorReasons.passwordWrong'));
+  await waitForText(t('errors:reasons.passwordWrong'));
   await capture('scan-wrong-password');
 }
 
@@ -59,7 +59,7 @@ export async function captureAddByIp({ t, press, fillField, waitForText, capture
   await capture('address-empty');
   await submitAddress('300.1.1.1', t('validation.ipAddress'));
   await capture('address-invalid');
-  await submitAddress('192.168.1.1', t('connection:errors.foreignDevice'));
+  await submitAddress('192.168.1.1', t('errors:codes.foreignDevice'));
   await capture('address-foreign');
   await submitAddress('192.168.1.200', t('connection:sameNetwork.title.controller'));
   await capture('address-no-response');

@@ -4,6 +4,7 @@ import connection from './en/connection.json';
 import dashboard from './en/dashboard.json';
 import devices from './en/devices.json';
 import documents from './en/documents.json';
+import errors from './en/errors.json';
 import events from './en/events.json';
 import forcing from './en/forcing.json';
 import points from './en/points.json';
@@ -20,6 +21,7 @@ export const translations = {
   dashboard,
   devices,
   documents,
+  errors,
   events,
   forcing,
   points,

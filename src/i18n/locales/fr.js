@@ -4,6 +4,7 @@ import connection from './fr/connection.json';
 import dashboard from './fr/dashboard.json';
 import devices from './fr/devices.json';
 import documents from './fr/documents.json';
+import errors from './fr/errors.json';
 import events from './fr/events.json';
 import forcing from './fr/forcing.json';
 import points from './fr/points.json';
@@ -20,6 +21,7 @@ export const translations = {
   dashboard,
   devices,
   documents,
+  errors,
   events,
   forcing,
   points,

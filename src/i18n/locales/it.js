@@ -4,6 +4,7 @@ import connection from './it/connection.json';
 import dashboard from './it/dashboard.json';
 import devices from './it/devices.json';
 import documents from './it/documents.json';
+import errors from './it/errors.json';
 import events from './it/events.json';
 import forcing from './it/forcing.json';
 import points from './it/points.json';
@@ -20,6 +21,7 @@ export const translations = {
   dashboard,
   devices,
   documents,
+  errors,
   events,
   forcing,
   points,

@@ -42,7 +42,7 @@ function TransferProgress({ title, progress }) {
 function TransferFailure({ error, onDismiss }) {
   const { t } = useTranslation('documents');
   const { formatSize } = useDocumentText();
-  const message = t([`errors.${error.code}`, 'connection:errors.unexpected'], {
+  const message = t([`errors.${error.code}`, 'errors:codes.unexpected'], {
     replace: { ...error.details, maxSize: formatSize(MAX_DOCUMENT_BYTES) },
   });
   const actions = onDismiss ? [{ label: t('common:dismiss'), onPress: onDismiss }] : [];

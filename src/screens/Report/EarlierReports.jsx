@@ -15,7 +15,6 @@ import { useDialogs } from '@hooks/useDialogs';
 import { useFormatter } from '@i18n/useFormatter';
 import { deleteReport, shareReport } from '@operations/reportArchive';
 import { useStyles } from './ReportScreen.styles';
-import { useReportError } from './useReportError';
 
 function describeRecord({ format, createdAt }, { formatDateTime }) {
   return { format: EXPORT_FORMATS[format].name, date: formatDateTime(createdAt) };
@@ -53,13 +52,12 @@ export function EarlierReports({ deviceId, records }) {
   const { t } = useTranslation('report');
   const runtime = useRuntime();
   const formatter = useFormatter();
-  const { askConfirmation, reportFailure, showToast } = useDialogs();
-  const showReportError = useReportError();
+  const { askConfirmation, reportFailure, showToast, showError } = useDialogs();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
 
   const [shareRecord] = useAsyncAction((record) =>
-    shareReport(runtime, record).catch((error) => showReportError(t('shareFailed'), error)),
+    shareReport(runtime, record).catch((error) => showError(t('shareFailed'), error)),
   );
 
   const [deleteRecord] = useAsyncAction(async (record) => {

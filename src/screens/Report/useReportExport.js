@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useRuntime } from '@context/RuntimeContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
+import { useDialogs } from '@hooks/useDialogs';
 import { saveReport, shareReport } from '@operations/reportArchive';
-import { useReportError } from './useReportError';
 import { useReportReview } from './useReportReview';
 
 /** Returns `[exportReport({ format, includesUntested }), isExporting]`. */
 export function useReportExport(deviceId, { validateDetails, markExported }) {
   const { t } = useTranslation('report');
   const runtime = useRuntime();
-  const showReportError = useReportError();
+  const { showError } = useDialogs();
   const reviewReport = useReportReview(deviceId);
 
   return useAsyncAction(async ({ format, includesUntested }) => {
@@ -22,9 +22,9 @@ export function useReportExport(deviceId, { validateDetails, markExported }) {
       if (!report) return;
       const record = await saveReport(runtime, report, format);
       markExported(record);
-      await shareReport(runtime, record).catch((error) => showReportError(t('shareFailed'), error));
+      await shareReport(runtime, record).catch((error) => showError(t('shareFailed'), error));
     } catch (error) {
-      showReportError(t('exportFailed'), error);
+      showError(t('exportFailed'), error);
     }
   });
 }
