@@ -1,12 +1,8 @@
 import { LANGUAGES } from '@i18n/languages';
-
-function flattenTexts(node, path = '') {
-  if (typeof node === 'string') return [[path, node]];
-  return Object.entries(node).flatMap(([key, child]) => flattenTexts(child, `${path}/${key}`));
-}
+import { listTranslations } from '@tests/support/listTranslations';
 
 function listParametersByKey(language) {
-  const texts = flattenTexts(LANGUAGES[language].translations);
+  const texts = listTranslations(LANGUAGES[language].translations);
   return Object.fromEntries(
     texts.map(([key, text]) => [key, [...new Set(text.match(/{{\w+}}/g))].sort()]),
   );
