@@ -17,8 +17,8 @@ import {
 
 const { t } = createI18n('it');
 const LABEL_PROPS = ['accessibilityLabel', 'aria-label', 'accessibilityHint', 'placeholder'];
-// Names in the sample records and on the simulated devices, which happen to equal an English text.
-const SAMPLE_DATA_TEXTS = ['Active alarms'];
+// A sample widget's title, a simulated event's source, and a language's own name.
+const UNTRANSLATED_TEXTS = ['Active alarms', 'Controller', 'English'];
 
 async function renderInItalian() {
   await renderSampleApp();
@@ -56,7 +56,7 @@ function createEnglishDetector() {
     .map((text) => text.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/{{\w+}}/g, '\\S+'))
     .map((source) => new RegExp(`^${source}$`));
   return (text) =>
-    !SAMPLE_DATA_TEXTS.includes(text) && patterns.some((pattern) => pattern.test(text));
+    !UNTRANSLATED_TEXTS.includes(text) && patterns.some((pattern) => pattern.test(text));
 }
 
 /** Opens every screen, and calls `inspectScreen` on each. */
