@@ -15,6 +15,11 @@ export function hasPdfEndMarker(lastBytes) {
   return containsText(lastBytes, '%%EOF');
 }
 
+/** A title alone is shared by the documents of every product. */
+export function getFullTitle({ productCode, title }) {
+  return `${productCode} · ${title}`;
+}
+
 /** Returns downloaded, downloading, unavailable, failed or available. */
 export function getDocumentStatus({ isDownloaded, transfer, isOffline }) {
   if (isDownloaded) return 'downloaded';

@@ -1,4 +1,5 @@
 import { createGroups } from '@dev/simulator/pointLayouts';
+import { MAX_EXCEPTION_COUNT, MAX_SLOTS_PER_DAY } from '@domain/scheduleContent';
 import { LANGUAGES } from '@i18n/languages';
 import { DOCUMENTATION_HOST } from '@manufacturer/documentationHost';
 import { findModel, MODELS } from '@manufacturer/models';
@@ -58,6 +59,16 @@ test.each(MODELS.filter(({ kind }) => kind === 'ioModule'))(
     }
 
     expect(findProduct(model).keyFigures).toEqual(pointCounts);
+  },
+);
+
+test.each(MODELS.filter(({ capabilities }) => capabilities.includes('schedule')))(
+  'the key figures of $model are the limits of the schedule editor',
+  ({ model }) => {
+    expect(findProduct(model).keyFigures).toMatchObject({
+      slotsPerDay: MAX_SLOTS_PER_DAY,
+      exceptionDays: MAX_EXCEPTION_COUNT,
+    });
   },
 );
 

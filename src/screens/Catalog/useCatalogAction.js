@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-/** Returns the props of a Button that goes from a stack screen back to the Catalog tab. */
+/** Returns the props of a Button that opens the Catalog tab. */
 export function useCatalogAction() {
   const { t } = useTranslation('catalog');
   const navigation = useNavigation();

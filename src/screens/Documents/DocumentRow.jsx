@@ -9,7 +9,7 @@ import { Row } from '@components/atoms/Row';
 import { Stack } from '@components/atoms/Stack';
 import { Banner } from '@components/molecules/Banner';
 import { useRuntime } from '@context/RuntimeContext';
-import { getDocumentStatus, MAX_DOCUMENT_BYTES } from '@domain/documents';
+import { getDocumentStatus, getFullTitle, MAX_DOCUMENT_BYTES } from '@domain/documents';
 import { usePhoneStatus } from '@hooks/usePhoneStatus';
 import { cancelDownload, downloadDocument } from '@operations/downloads';
 import { useStyles } from './DocumentRow.styles';
@@ -70,7 +70,7 @@ export function DocumentRow({ document, download, standalone }) {
   const transfer = useStore(runtime.transferStore, (transfers) => transfers[document.id]);
   const isOffline = usePhoneStatus((phone) => phone.isOffline);
   const status = getDocumentStatus({ isDownloaded: Boolean(download), transfer, isOffline });
-  const title = standalone ? `${document.productCode} · ${document.title}` : document.title;
+  const title = standalone ? getFullTitle(document) : document.title;
 
   const startTransfer = () => downloadDocument(runtime, document);
   const cancelTransfer = () => cancelDownload(runtime, document.id);

@@ -5,6 +5,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Row } from '@components/atoms/Row';
 import { ListRow } from '@components/molecules/ListRow';
 import { useRuntime } from '@context/RuntimeContext';
+import { getFullTitle } from '@domain/documents';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useDialogs } from '@hooks/useDialogs';
 import { deleteDownload } from '@operations/downloads';
@@ -17,7 +18,7 @@ export function DownloadRow({ download }) {
   const runtime = useRuntime();
   const { askConfirmation, reportFailure, showToast } = useDialogs();
   const { describeDocument } = useDocumentText();
-  const fullTitle = `${download.productCode} · ${download.title}`;
+  const fullTitle = getFullTitle(download);
 
   const [confirmDeletion] = useAsyncAction(async () => {
     const isConfirmed = await askConfirmation({

@@ -10,6 +10,7 @@ import { Toolbar } from '@components/organisms/Toolbar';
 import { useRuntime } from '@context/RuntimeContext';
 import { useDownloads } from '@hooks/useDownloads';
 import { usePhoneStatus } from '@hooks/usePhoneStatus';
+import { useCatalogAction } from '@screens/Catalog/useCatalogAction';
 import { DocumentRow } from './DocumentRow';
 import { DownloadRow } from './DownloadRow';
 import { useDocumentText } from './useDocumentText';
@@ -51,8 +52,9 @@ function StoredSection({ downloads }) {
   );
 }
 
-export function DownloadsScreen({ navigation }) {
+export function DownloadsScreen() {
   const { t } = useTranslation('documents');
+  const catalogAction = useCatalogAction();
   const downloads = useDownloads();
   const pendingDocuments = useStore(useRuntime().transferStore, useShallow(selectPendingDocuments));
   const isOffline = usePhoneStatus((phone) => phone.isOffline);
@@ -60,11 +62,6 @@ export function DownloadsScreen({ navigation }) {
   function renderContent() {
     if (!downloads) return <EmptyState busy title={t('common:loading')} />;
     if (downloads.length === 0 && pendingDocuments.length === 0) {
-      const catalogAction = {
-        label: t('catalog:browse'),
-        icon: 'book-open-variant',
-        onPress: () => navigation.navigate('Catalog'),
-      };
       return (
         <EmptyState
           icon="tray-arrow-down"

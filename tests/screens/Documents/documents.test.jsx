@@ -24,6 +24,17 @@ describe('Downloads', () => {
     expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
   });
 
+  test('leads to the catalog a second time too', async () => {
+    await renderApp();
+    await press('Downloads', 'tab');
+    await press('Browse the catalog');
+    await press('Downloads', 'tab');
+
+    await press('Browse the catalog');
+
+    expect(screen.getByRole('tab', { name: 'Catalog' })).toBeSelected();
+  });
+
   test('shows each size and the total', async () => {
     await renderDownloads(['Wiring guide', 'Guide de câblage']);
 
