@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { darkColors, lightColors } from './tokens';
 import { fontFamilies } from './typography';
 
@@ -45,14 +45,16 @@ function createNavigationTheme(colors, isDark) {
   };
 }
 
-function createTheme(paperTheme, colors) {
+// Importing MD3DarkTheme or MD3LightTheme would pull all of Paper into the production bundle.
+function createTheme(colors, isDark) {
   return {
-    ...paperTheme,
-    colors: { ...paperTheme.colors, ...createMaterialColors(colors), ...colors },
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, ...createMaterialColors(colors), ...colors },
     fonts: configureFonts({ config: { fontFamily: fontFamilies.medium, fontWeight: 'normal' } }),
-    navigation: createNavigationTheme(colors, paperTheme.dark),
+    navigation: createNavigationTheme(colors, isDark),
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors);
+export const lightTheme = createTheme(lightColors, false);
+export const darkTheme = createTheme(darkColors, true);
