@@ -12,7 +12,7 @@ export function createTextSchema(maxLength) {
     .test('maxLength', message, (text = '') => [...text].length <= maxLength);
 }
 
-export function createParsedSchema(parseText, message) {
+function createParsedSchema(parseText, message) {
   return string().test('parses', message, (text = '') => parseText(text) !== null);
 }
 

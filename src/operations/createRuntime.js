@@ -23,7 +23,7 @@ export async function createRuntime(services) {
   });
 
   const phoneStatus = createPhoneStatus(services);
-  const stopPhoneStatus = phoneStatus.start();
+  const stopPhoneStatus = phoneStatus.followPhone();
   const linkFactory = createLinkFactory(services);
   const sessions = createSessionManager({
     repositories,

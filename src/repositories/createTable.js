@@ -31,7 +31,7 @@ export function createTable(database, { recordType, defaultValue, isValid }) {
   const unsavedIds = new Set();
 
   /** Runs the operations on one id in order, so that no update is lost. */
-  function enqueue(id, operation) {
+  function enqueueOperation(id, operation) {
     const result = (queues.get(id) ?? Promise.resolve()).then(operation);
     queues.set(id, Promise.allSettled([result]));
     return result;
@@ -69,7 +69,7 @@ export function createTable(database, { recordType, defaultValue, isValid }) {
 
   /** Never rejects: a record that cannot be read is reported and shown as `defaultValue`. */
   function load(id) {
-    return enqueue(id, async () => {
+    return enqueueOperation(id, async () => {
       if (deletedIds.has(id)) return defaultValue;
       try {
         await ensureLoaded(id);
@@ -104,12 +104,12 @@ export function createTable(database, { recordType, defaultValue, isValid }) {
    * write. Rejects with the code `storageFailed`.
    */
   function update(id, getNextValue) {
-    return enqueue(id, () => writeRecord(id, getNextValue));
+    return enqueueOperation(id, () => writeRecord(id, getNextValue));
   }
 
   /** For data read from a device: a failed write is reported, and the value is still published. */
   function updateCache(id, getNextValue) {
-    return enqueue(id, async () => {
+    return enqueueOperation(id, async () => {
       try {
         await writeRecord(id, getNextValue);
       } catch (error) {
@@ -122,7 +122,7 @@ export function createTable(database, { recordType, defaultValue, isValid }) {
   }
 
   function remove(id) {
-    return enqueue(id, async () => {
+    return enqueueOperation(id, async () => {
       try {
         const keys = (await storage.getAllKeys()).filter((key) =>
           `${key}:`.startsWith(`${prefix}${id}:`),

@@ -15,7 +15,7 @@ const HARMLESS_CODES = ['conflict', 'pairingFailed', 'unsupportedMethod'];
  *   reserveSlot()                              throws at the session limit
  *   openLink({ isAutomatic, previousError })   resolves to an unconnected `{ link, listeners }`
  *   onSessionOpen(sessionId)                   awaited before a new protocol session is used
- *   synchronize(link, identity)                reads the device before the state is connected
+ *   readDeviceState(link, identity)                reads the device before the state is connected
  *   onInterrupted()                            the device's state is no longer known
  */
 export function createConnection({ slice, phoneStore, hooks }) {
@@ -36,7 +36,7 @@ export function createConnection({ slice, phoneStore, hooks }) {
     link = null;
     if (closingLink) linkClosed = closingLink.closeConnection();
     hooks.onInterrupted();
-    slice.set({ connectedAt: null, ...changes });
+    slice.setState({ connectedAt: null, ...changes });
   }
 
   function scheduleRetry() {
@@ -47,14 +47,14 @@ export function createConnection({ slice, phoneStore, hooks }) {
   }
 
   function retryIfLost() {
-    const { state, error } = slice.get();
+    const { state, error } = slice.getState();
     if (state !== 'lost' || attempt || !phoneStore.getState().isForeground) return;
     // The outcome is in the session state.
     startAttempt({ isAutomatic: true, previousError: error }).catch(() => {});
   }
 
   function handleFailure(error) {
-    const { connectedAt, lostAt } = slice.get();
+    const { connectedAt, lostAt } = slice.getState();
     if (connectedAt !== null && Date.now() - connectedAt > STABLE_CONNECTION_MS) retryCount = 0;
     const isLost = LOST_CODES.includes(error.code);
     leaveConnection({
@@ -92,7 +92,7 @@ export function createConnection({ slice, phoneStore, hooks }) {
       }
       const identity = verifiedLink?.identity ?? (await link.connect());
       throwIfCancelled();
-      await hooks.synchronize(link, identity);
+      await hooks.readDeviceState(link, identity);
       throwIfCancelled();
     } catch (error) {
       if (ownAttemptNumber === attemptNumber) handleFailure(error);
@@ -100,7 +100,13 @@ export function createConnection({ slice, phoneStore, hooks }) {
     }
     attempt = null;
     const now = Date.now();
-    slice.set({ state: 'connected', error: null, connectedAt: now, lastSeenAt: now, lostAt: null });
+    slice.setState({
+      state: 'connected',
+      error: null,
+      connectedAt: now,
+      lastSeenAt: now,
+      lostAt: null,
+    });
   }
 
   function startAttempt(options) {
@@ -115,11 +121,11 @@ export function createConnection({ slice, phoneStore, hooks }) {
    */
   async function connect(verifiedLink) {
     if (isDisposed) throw new DeviceLinkError('unreachable', 'The session was disposed of');
-    const { state, error: previousError } = slice.get();
+    const { state, error: previousError } = slice.getState();
     if (state === 'connected') return;
-    if (!isActive(slice.get())) hooks.reserveSlot();
+    if (!isActive(slice.getState())) hooks.reserveSlot();
     retryCount = 0;
-    slice.set({ state: 'connecting', error: null });
+    slice.setState({ state: 'connecting', error: null });
     await (attempt ?? startAttempt({ isAutomatic: false, previousError, verifiedLink }));
   }
 
@@ -135,13 +141,16 @@ export function createConnection({ slice, phoneStore, hooks }) {
 
   /** Runs `operation(link)`, and moves the session to lost or failed when the link fails. */
   async function request(operation) {
-    if (slice.get().state !== 'connected') {
-      throw new DeviceLinkError('unreachable', `Request not sent in state=${slice.get().state}`);
+    if (slice.getState().state !== 'connected') {
+      throw new DeviceLinkError(
+        'unreachable',
+        `Request not sent in state=${slice.getState().state}`,
+      );
     }
     const requestLink = link;
     try {
       const result = await operation(requestLink);
-      slice.set({ lastSeenAt: Date.now() });
+      slice.setState({ lastSeenAt: Date.now() });
       return result;
     } catch (error) {
       const isLinkFailure =

@@ -8,27 +8,27 @@ function serializeWithoutState(records) {
 
 /** One device's force records: shown from the session state, and mirrored in storage. */
 export function createForceRecords({ deviceId, slice, repository }) {
-  function find(channel) {
-    return findByChannel(slice.get().forces, channel);
+  function findRecord(channel) {
+    return findByChannel(slice.getState().forces, channel);
   }
 
   /** Replaces the record of `channel`; a null `record` removes it. */
-  function put(channel, record) {
-    const otherRecords = slice.get().forces.filter((other) => other.channel !== channel);
+  function putRecord(channel, record) {
+    const otherRecords = slice.getState().forces.filter((other) => other.channel !== channel);
     const forces = record ? [...otherRecords, record] : otherRecords;
-    slice.set({ forces: forces.sort((first, second) => first.channel - second.channel) });
+    slice.setState({ forces: forces.sort((first, second) => first.channel - second.channel) });
   }
 
   function getValueToStore(storedRecords) {
-    const { forces } = slice.get();
+    const { forces } = slice.getState();
     return serializeWithoutState(forces) === serializeWithoutState(storedRecords)
       ? storedRecords
       : forces;
   }
 
   /** Rejects when the records could not be written. */
-  function store() {
-    return repository.update(deviceId, () => slice.get().forces);
+  function storeRecords() {
+    return repository.update(deviceId, () => slice.getState().forces);
   }
 
   /** For changes that must go on although storage fails, such as a release. */
@@ -38,14 +38,14 @@ export function createForceRecords({ deviceId, slice, repository }) {
 
   /** Repeats a read that failed at start-up, or this phone's forces would count as foreign. */
   async function loadIfMissing() {
-    if (slice.get().forces.length > 0) return;
+    if (slice.getState().forces.length > 0) return;
     const records = await repository.load(deviceId);
-    if (records.length > 0) slice.set({ forces: markUnknown(records) });
+    if (records.length > 0) slice.setState({ forces: markUnknown(records) });
   }
 
   /** The protocol session that could still deliver a write, also one from before a restart. */
   function findUnsettledSessionId() {
-    return slice.get().forces.find((record) => record.unsettledWrite)?.sessionId;
+    return slice.getState().forces.find((record) => record.unsettledWrite)?.sessionId;
   }
 
   /** Rejects when a force that is about to be sent in `sessionId` could not be stored. */
@@ -54,21 +54,23 @@ export function createForceRecords({ deviceId, slice, repository }) {
     const forces = slice
       .get()
       .forces.map((record) => (record.unsettledWrite ? { ...record, sessionId } : record));
-    slice.set({ forces });
+    slice.setState({ forces });
     const hasPendingForce = forces.some(
       ({ state, unsettledWrite }) => state === 'pending' && unsettledWrite === 'force',
     );
-    await (hasPendingForce ? store() : storeIfPossible());
+    await (hasPendingForce ? storeRecords() : storeIfPossible());
   }
 
   function markAllPrompted() {
-    slice.set({ forces: slice.get().forces.map((record) => ({ ...record, hasPrompted: true })) });
+    slice.setState({
+      forces: slice.getState().forces.map((record) => ({ ...record, hasPrompted: true })),
+    });
     return storeIfPossible();
   }
 
   /** Applies the device's report for `channel`, and returns whether the record changed. */
-  function settle(channel, deviceForce) {
-    const previousRecord = find(channel) ?? null;
+  function settleRecord(channel, deviceForce) {
+    const previousRecord = findRecord(channel) ?? null;
     const { record, endReason } = settleForce({
       channel,
       record: previousRecord,
@@ -76,29 +78,29 @@ export function createForceRecords({ deviceId, slice, repository }) {
       now: Date.now(),
     });
     if (record === previousRecord) return false;
-    put(channel, record);
+    putRecord(channel, record);
     if (endReason)
-      slice.set({
+      slice.setState({
         endedForces: [...listOtherEndedForces(channel), { channel, reason: endReason }],
       });
     return true;
   }
 
   function listOtherEndedForces(channel) {
-    return slice.get().endedForces.filter((endedForce) => endedForce.channel !== channel);
+    return slice.getState().endedForces.filter((endedForce) => endedForce.channel !== channel);
   }
 
   return {
-    find,
-    put,
-    store,
+    findRecord,
+    putRecord,
+    storeRecords,
     storeIfPossible,
     loadIfMissing,
     findUnsettledSessionId,
     moveUnsettledWrites,
     markAllPrompted,
-    settle,
-    dismissEndedForce: (channel) => slice.set({ endedForces: listOtherEndedForces(channel) }),
-    markAllUnknown: () => slice.set({ forces: markUnknown(slice.get().forces) }),
+    settleRecord,
+    dismissEndedForce: (channel) => slice.setState({ endedForces: listOtherEndedForces(channel) }),
+    markAllUnknown: () => slice.setState({ forces: markUnknown(slice.getState().forces) }),
   };
 }

@@ -29,8 +29,8 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
   }
 
   function restoreRecord(channel, record) {
-    const state = slice.get().state === 'connected' ? record?.state : 'unknown';
-    forceRecords.put(channel, record && { ...record, state });
+    const state = slice.getState().state === 'connected' ? record?.state : 'unknown';
+    forceRecords.putRecord(channel, record && { ...record, state });
     return forceRecords.storeIfPossible();
   }
 
@@ -42,7 +42,8 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
       reading = await callLink();
     } catch (error) {
       if (error.code === 'rejected') await restoreRecord(channel, previousRecord);
-      else forceRecords.put(channel, { ...forceRecords.find(channel), state: 'unknown' });
+      else
+        forceRecords.putRecord(channel, { ...forceRecords.findRecord(channel), state: 'unknown' });
       throw error;
     }
     await pointReader.applyReadings([reading], readAt);
@@ -50,15 +51,15 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
 
   async function writeForce(link, command) {
     const { channel, rawValue, durationSeconds } = command;
-    const previousRecord = forceRecords.find(channel);
+    const previousRecord = forceRecords.findRecord(channel);
     const sessionId = link.getSessionId();
     forceRecords.dismissEndedForce(channel);
-    forceRecords.put(
+    forceRecords.putRecord(
       channel,
       createPendingForce(previousRecord, { ...command, sessionId, now: Date.now() }),
     );
     try {
-      await forceRecords.store();
+      await forceRecords.storeRecords();
       assertRecentForce(command);
     } catch (error) {
       await restoreRecord(channel, previousRecord);
@@ -70,9 +71,9 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
   }
 
   async function writeRelease(link, channel) {
-    const previousRecord = forceRecords.find(channel);
+    const previousRecord = forceRecords.findRecord(channel);
     const sessionId = link.getSessionId();
-    forceRecords.put(channel, {
+    forceRecords.putRecord(channel, {
       ...previousRecord,
       state: 'pending',
       unsettledWrite: 'release',
@@ -98,16 +99,16 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
   function release(channel, { includeForeign = false } = {}) {
     return enqueueCommand(channel, `release:${includeForeign}`, async () => {
       await connection.connect();
-      const record = forceRecords.find(channel);
+      const record = forceRecords.findRecord(channel);
       if (record && (record.isOwn || includeForeign))
         await requestWrite(channel, (link) => writeRelease(link, channel));
-      if (forceRecords.find(channel))
+      if (forceRecords.findRecord(channel))
         throw new AppError('stillForced', `channel=${channel} is still forced after its release`);
     });
   }
 
   function listOwnChannels() {
-    return selectOwnForces(slice.get().forces).map(({ channel }) => channel);
+    return selectOwnForces(slice.getState().forces).map(({ channel }) => channel);
   }
 
   /**
@@ -120,11 +121,11 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
       for (const channel of listOwnChannels()) {
         // A failed reconnect ends the loop, but one refused output must not keep the others forced.
         await connection.connect();
-        if (!forceRecords.find(channel)?.isOwn) continue;
+        if (!forceRecords.findRecord(channel)?.isOwn) continue;
         await release(channel).catch((error) => {
           lastError = error;
         });
-        const wasDisconnected = slice.get().state === 'idle';
+        const wasDisconnected = slice.getState().state === 'idle';
         if (wasDisconnected) break;
       }
     } catch (error) {

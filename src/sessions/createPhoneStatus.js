@@ -23,7 +23,7 @@ export function createPhoneStatus({ appState, network }) {
   }
 
   /** Follows the phone until the returned function is called. */
-  function start() {
+  function followPhone() {
     const stopAppState = appState.subscribe((state) =>
       store.setState({ isForeground: state !== 'background' }),
     );
@@ -34,5 +34,5 @@ export function createPhoneStatus({ appState, network }) {
     };
   }
 
-  return { store, start };
+  return { store, followPhone };
 }

@@ -11,7 +11,7 @@ export function createPointReader({
 }) {
   /** An output may be marked OK once it has followed a force from this phone. */
   async function verifyForce({ channel, rawValue, fault }) {
-    const record = forceRecords.find(channel);
+    const record = forceRecords.findRecord(channel);
     const hasFollowed =
       record?.isOwn && record.state === 'confirmed' && record.rawValue === rawValue && !fault;
     if (
@@ -25,7 +25,7 @@ export function createPointReader({
   /** `reports` holds `{ channel, force }` for the channels that the response may settle. */
   function settleForces(reports) {
     const changedReports = reports.filter(({ channel, force }) =>
-      forceRecords.settle(channel, force),
+      forceRecords.settleRecord(channel, force),
     );
     return changedReports.length > 0 ? forceRecords.storeIfPossible() : Promise.resolve();
   }
@@ -50,7 +50,7 @@ export function createPointReader({
     const canSettle = writeGate.beginRead();
     const { forces } = await link.getStatus();
     const channels = new Set([
-      ...slice.get().forces.map(({ channel }) => channel),
+      ...slice.getState().forces.map(({ channel }) => channel),
       ...Object.keys(forces).map(Number),
     ]);
     await settleForces(

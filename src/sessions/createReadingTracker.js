@@ -17,18 +17,18 @@ export function createReadingTracker({ deviceId, slice, repository }) {
       nextReadings[channel] = isStale === reading.isStale ? reading : { ...reading, isStale };
       if (!isStale) oldestLiveTime = Math.min(oldestLiveTime, reading.readAt);
     }
-    slice.set({ readings: nextReadings });
+    slice.setState({ readings: nextReadings });
     if (oldestLiveTime < Infinity)
       staleTimer = setTimeout(refreshStaleness, oldestLiveTime + STALE_AFTER_MS - now);
   }
 
   function refreshStaleness() {
-    publishReadings(slice.get().readings);
+    publishReadings(slice.getState().readings);
   }
 
   /** `readAt` is when the request was made: a response can wait while the app is suspended. */
   function recordReadings(linkReadings, readAt) {
-    const readings = { ...slice.get().readings };
+    const readings = { ...slice.getState().readings };
     for (const { channel, rawValue, fault } of linkReadings) {
       readings[channel] = { rawValue, fault, readAt, isStale: false };
     }
@@ -42,13 +42,13 @@ export function createReadingTracker({ deviceId, slice, repository }) {
       channel,
       { ...reading, isStale: true },
     ]);
-    publishReadings({ ...Object.fromEntries(staleEntries), ...slice.get().readings });
+    publishReadings({ ...Object.fromEntries(staleEntries), ...slice.getState().readings });
   }
 
   async function saveReadings() {
     if (!hasUnsavedReadings) return;
     hasUnsavedReadings = false;
-    const entries = Object.entries(slice.get().readings).map(
+    const entries = Object.entries(slice.getState().readings).map(
       ([channel, { isStale, ...reading }]) => [channel, reading],
     );
     await repository.updateCache(deviceId, (storedReadings) => ({

@@ -43,7 +43,7 @@ export function createSession({
     await pointReader.readPoints(link);
   }
 
-  async function synchronize(link, { firmware }) {
+  async function readDeviceState(link, { firmware }) {
     linkOpener.rememberSessionId(link.getSessionId());
     forcesCheckedAt = Date.now();
     if (hasPoints) {
@@ -60,7 +60,7 @@ export function createSession({
     phoneStore,
     hooks: {
       reserveSlot,
-      synchronize,
+      readDeviceState,
       openLink: linkOpener.openLink,
       onSessionOpen: linkOpener.handleSessionOpen,
       onInterrupted: forceRecords.markAllUnknown,
@@ -68,7 +68,7 @@ export function createSession({
   });
 
   async function saveLastSeen() {
-    const { lastSeenAt } = slice.get();
+    const { lastSeenAt } = slice.getState();
     if (lastSeenAt === null) return;
     await devices.updateCache(deviceId, (device) =>
       device.lastSeenAt === lastSeenAt ? device : { ...device, lastSeenAt },
@@ -81,7 +81,7 @@ export function createSession({
     connection,
     saveTasks: hasPoints ? [readingTracker.saveReadings, saveLastSeen] : [saveLastSeen],
     // Polling one point does not reveal the module's other forces, so it does not count as a check.
-    getLastCheckTime: () => (hasPoints ? forcesCheckedAt : slice.get().lastSeenAt),
+    getLastCheckTime: () => (hasPoints ? forcesCheckedAt : slice.getState().lastSeenAt),
     checkStatus: (link) => {
       forcesCheckedAt = Date.now();
       return hasPoints ? pointReader.readForces(link) : link.getStatus();
@@ -94,14 +94,14 @@ export function createSession({
   }
 
   function dispose() {
-    periodicTasks.stop();
+    periodicTasks.stopTasks();
     readingTracker.dispose();
     return connection.dispose();
   }
 
   return {
     ...createOutputWriter({ slice, connection, forceRecords, writeGate, pointReader }),
-    getState: slice.get,
+    getState: slice.getState,
     connect: connection.connect,
     request: connection.request,
     startPolling: (task, intervalMs) => startPolling({ slice, phoneStore }, task, intervalMs),
@@ -110,7 +110,7 @@ export function createSession({
     loadReadings: readingTracker.loadReadings,
     saveReadings: readingTracker.saveReadings,
     markForcesPrompted: forceRecords.markAllPrompted,
-    dismissEndedForces: () => slice.set({ endedForces: [] }),
+    dismissEndedForces: () => slice.setState({ endedForces: [] }),
     disconnect,
     dispose,
   };

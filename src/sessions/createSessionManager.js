@@ -57,7 +57,7 @@ export function createSessionManager({ repositories, linkFactory, phoneStore }) 
   function restoreForces() {
     for (const [deviceId, records] of Object.entries(repositories.forces.store.getState())) {
       if (records.length > 0 && repositories.devices.get(deviceId)) {
-        createSessionSlice(store, deviceId).set({ forces: markUnknown(records) });
+        createSessionSlice(store, deviceId).setState({ forces: markUnknown(records) });
       }
     }
   }
@@ -66,7 +66,7 @@ export function createSessionManager({ repositories, linkFactory, phoneStore }) 
   async function removeSession(deviceId) {
     const { slice, session } = entries.get(deviceId);
     const linkClosed = session.dispose();
-    slice.remove();
+    slice.removeState();
     await linkClosed;
   }
 

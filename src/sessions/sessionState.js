@@ -20,18 +20,18 @@ export function isActive({ state }) {
 export function createSessionSlice(store, deviceId) {
   let isRemoved = false;
 
-  function get() {
+  function getState() {
     return store.getState()[deviceId] ?? IDLE_SESSION;
   }
 
-  function set(changes) {
-    if (!isRemoved) store.setState({ [deviceId]: { ...get(), ...changes } });
+  function setState(changes) {
+    if (!isRemoved) store.setState({ [deviceId]: { ...getState(), ...changes } });
   }
 
-  function remove() {
+  function removeState() {
     isRemoved = true;
     store.setState(({ [deviceId]: removedSession, ...otherSessions }) => otherSessions, true);
   }
 
-  return { get, set, remove, subscribe: store.subscribe };
+  return { getState, setState, removeState, subscribe: store.subscribe };
 }

@@ -46,7 +46,7 @@ export function startPeriodicTasks({
     const hasNetworkChanged = phone.networkChangedAt !== previousPhone.networkChangedAt;
     if (hasResumed) onResume();
     if (hasResumed || hasNetworkChanged) {
-      isCheckRequested = slice.get().state === 'connected';
+      isCheckRequested = slice.getState().state === 'connected';
       connection.retryIfLost();
     }
     // The system can end a background app without notice.
@@ -56,10 +56,10 @@ export function startPeriodicTasks({
   const stopFollowingPhone = phoneStore.subscribe(handlePhoneChange);
   const stopPolling = startPolling({ slice, phoneStore }, runDueWork, TICK_INTERVAL_MS);
 
-  function stop() {
+  function stopTasks() {
     stopFollowingPhone();
     stopPolling();
   }
 
-  return { saveAll, stop };
+  return { saveAll, stopTasks };
 }

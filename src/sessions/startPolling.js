@@ -38,7 +38,7 @@ export function startPolling({ slice, phoneStore }, task, intervalMs) {
   }
 
   function followState() {
-    setEnabled(slice.get().state === 'connected' && phoneStore.getState().isForeground);
+    setEnabled(slice.getState().state === 'connected' && phoneStore.getState().isForeground);
   }
 
   const unsubscribers = [slice.subscribe(followState), phoneStore.subscribe(followState)];
