@@ -121,6 +121,11 @@ export function createFakeBleManager({
     characteristicsForDevice: async (id, serviceUuid) =>
       createAttributes(getConnection(id).listCharacteristics(serviceUuid)),
     requestMTUForDevice: async (id, mtu) => ({ id, mtu: await getConnection(id).requestMtu(mtu) }),
+    // The simulated interval stays as it is, as on iOS.
+    async requestConnectionPriorityForDevice(id) {
+      getConnection(id);
+      return { id };
+    },
     async writeCharacteristicWithResponseForDevice(id, serviceUuid, uuid, value) {
       await getConnection(id).writeValue(serviceUuid, uuid, value);
       return { uuid, value };

@@ -5,6 +5,7 @@ import { CHARACTERISTIC_UUIDS, DEFAULT_MTU, MAX_MTU, SETUP_TIMEOUT_MS } from './
 
 const TRANSIENT_STATES = ['Unknown', 'Resetting'];
 const MAX_CONNECT_ATTEMPT_COUNT = 3;
+const HIGH_CONNECTION_PRIORITY = 1;
 
 /** Android's GATT status 133 arrives as deviceDisconnected and usually passes on a retry. */
 const RETRIED_ERROR_CODES = [
@@ -70,5 +71,17 @@ export async function negotiateMtu(bleManager, bleId) {
     return mtu > DEFAULT_MTU ? mtu : DEFAULT_MTU;
   } catch {
     return DEFAULT_MTU;
+  }
+}
+
+/**
+ * Asks Android for its shortest connection interval; every write and notification waits for one.
+ * iOS has no such request. Never rejects: the link also works at the default interval.
+ */
+export async function requestHighPriority(bleManager, bleId) {
+  try {
+    await bleManager.requestConnectionPriorityForDevice(bleId, HIGH_CONNECTION_PRIORITY);
+  } catch {
+    // A disconnect, the other cause of a rejection, has its own listener.
   }
 }

@@ -3,6 +3,7 @@ import {
   connectPeripheral,
   discoverService,
   negotiateMtu,
+  requestHighPriority,
   waitForBluetoothReady,
 } from './bleSetup';
 import { claimPeripheral } from './claimPeripheral';
@@ -41,6 +42,8 @@ export function createBleTransport({ bleManager, bleId }) {
     const discoveredUuid = await discoverService(bleManager, bleId);
     call.assertActive();
     const mtu = await negotiateMtu(bleManager, bleId);
+    call.assertActive();
+    await requestHighPriority(bleManager, bleId);
     call.assertActive();
     serviceUuid = discoveredUuid;
     openChannel(mtu, reportDrop);

@@ -23,6 +23,7 @@ function createNativeMethods(radio) {
     servicesForDevice: radio.servicesForDevice,
     characteristicsForDevice: radio.characteristicsForDevice,
     requestMTUForDevice: radio.requestMTUForDevice,
+    requestConnectionPriorityForDevice: radio.requestConnectionPriorityForDevice,
     readCharacteristicForDevice: radio.readCharacteristicForDevice,
     stopDeviceScan: radio.stopDeviceScan,
     discoverAllServicesAndCharacteristicsForDevice:
@@ -72,7 +73,7 @@ const nativeModule = {
   removeListeners() {},
 };
 NativeModules.BlePlx = nativeModule;
-const { BleErrorCode, BleManager, ScanMode } = require('react-native-ble-plx');
+const { BleErrorCode, BleManager, ConnectionPriority, ScanMode } = require('react-native-ble-plx');
 
 describe('under the real BleManager', () => {
   let bleManager;
@@ -120,6 +121,20 @@ describe('under the real BleManager', () => {
     const [, , uuid, , withResponse] = nativeModule.writeCharacteristicForDevice.mock.lastCall;
     expect(nativeModule.connectToDevice).toHaveBeenCalledWith(bleId, { timeout: 15_000 });
     expect([uuid, withResponse]).toEqual([CHARACTERISTIC_UUIDS.request, true]);
+  });
+
+  test('asks for the high connection priority', async () => {
+    await waitForResult(createLink(harness.airHandler).connect());
+    const [bleId, priority] = nativeModule.requestConnectionPriorityForDevice.mock.lastCall;
+    expect([bleId, priority]).toEqual([harness.airHandler.bleId, ConnectionPriority.High]);
+  });
+
+  test('a refused connection priority does not fail the connect', async () => {
+    nativeModule.requestConnectionPriorityForDevice.mockRejectedValue(
+      new Error(encodeError({ errorCode: BleErrorCode.UnknownError })),
+    );
+    const { serial } = await waitForResult(createLink(harness.airHandler).connect());
+    expect(serial).toBe(harness.airHandler.serial);
   });
 
   test('a repeated connect is not reported as a drop', async () => {
