@@ -1,6 +1,5 @@
 import { matchArray } from '@services/deviceLink/predicates';
 import { isException, isSlot } from '@services/deviceLink/resultShapes';
-import { isValid, parseISO } from 'date-fns';
 import { assertParams, assertRange, ProtocolError } from './ProtocolError';
 
 const MAX_SLOTS_PER_DAY = 8;
@@ -30,7 +29,6 @@ function validateContent({ slots, exceptions }) {
     assertRange('slotCount', slotCount, 1, MAX_SLOTS_PER_DAY);
   });
   exceptions.forEach(({ date }, index) => {
-    assertParams(isValid(parseISO(date)), `date=${date} does not exist`);
     assertParams(exceptions[index - 1]?.date !== date, `date=${date} is repeated`);
   });
   assertRange('exceptionCount', exceptions.length, 0, MAX_EXCEPTION_COUNT);

@@ -1,3 +1,4 @@
+import { replaceImpossibleTime } from './dates';
 import { DeviceLinkError } from './DeviceLinkError';
 import { MAX_EVENTS_PER_PAGE, MAX_REFS_PER_REQUEST } from './protocol';
 
@@ -6,6 +7,15 @@ const MAX_VARIABLE_PAGE_COUNT = 1_000;
 
 function assertResponse(condition, message) {
   if (!condition) throw new DeviceLinkError('invalidResponse', message);
+}
+
+/** Keeps an event with an impossible time: refusing its page would block every later event. */
+function normalizeEventTimes(event) {
+  return {
+    ...event,
+    occurredAt: replaceImpossibleTime(event.occurredAt),
+    ackAt: event.ackAt === null ? null : replaceImpossibleTime(event.ackAt),
+  };
 }
 
 /** The methods of a controller, on top of `callMethod(method, params)`. */
@@ -55,7 +65,7 @@ export function createControllerMethods(callMethod) {
     const eventCount = page.events.length;
     assertResponse(eventCount <= MAX_EVENTS_PER_PAGE, `A page has eventCount=${eventCount}`);
     assertResponse(!page.hasMore || page.nextCursor !== cursor, 'nextCursor did not advance');
-    return page;
+    return { ...page, events: page.events.map(normalizeEventTimes) };
   }
 
   /** `remoteId` is `<logId>:<eventId>`; a logId can itself contain a colon. */
@@ -68,7 +78,7 @@ export function createControllerMethods(callMethod) {
       event.eventId === eventId && event.ackAt !== null,
       `The result does not acknowledge eventId=${eventId}`,
     );
-    return event;
+    return normalizeEventTimes(event);
   }
 
   return {

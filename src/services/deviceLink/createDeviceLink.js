@@ -3,6 +3,7 @@ import { createPendingCalls } from './createPendingCalls';
 import { createPointMethods } from './createPointMethods';
 import { createProtocolSession } from './createProtocolSession';
 import { createRequestQueue } from './createRequestQueue';
+import { replaceImpossibleTime } from './dates';
 import { DeviceLinkError } from './DeviceLinkError';
 import {
   isMethodSupported,
@@ -124,6 +125,12 @@ export function createDeviceLink({ transport, onDisconnect, ...sessionOptions })
     });
   }
 
+  async function getStatus() {
+    const status = await callMethod('getStatus');
+    if (session.getIdentity().kind !== 'controller') return status;
+    return { ...status, localTime: replaceImpossibleTime(status.localTime) };
+  }
+
   async function closeConnection() {
     endConnection(new DeviceLinkError('unreachable', 'The link was closed'));
   }
@@ -132,7 +139,7 @@ export function createDeviceLink({ transport, onDisconnect, ...sessionOptions })
     connect,
     closeConnection,
     getSessionId: session.getSessionId,
-    getStatus: () => callMethod('getStatus'),
+    getStatus,
     ...createPointMethods(callMethod),
     ...createControllerMethods(callMethod),
   };

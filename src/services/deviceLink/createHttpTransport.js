@@ -2,9 +2,21 @@ import { DeviceLinkError } from './DeviceLinkError';
 import { encodeUtf8 } from './messages';
 import { MAX_MESSAGE_BYTES } from './protocol';
 
+/** `text()` can drop a leading byte order mark, which Content-Length counts. */
+const BYTE_ORDER_MARK_BYTES = 3;
+
 function assertBodySize(byteCount) {
   if (byteCount > MAX_MESSAGE_BYTES.ip) {
     throw new DeviceLinkError('invalidResponse', `The body has byteCount=${byteCount}`);
+  }
+}
+
+/** On Android, `text()` resolves with the part received when the connection drops in mid-body. */
+function assertBodyComplete(byteCount, headers) {
+  // The Content-Length of a compressed body is not that of its text.
+  if (headers.get('content-encoding')) return;
+  if (byteCount + BYTE_ORDER_MARK_BYTES < Number(headers.get('content-length'))) {
+    throw new DeviceLinkError('unreachable', `The body ended after byteCount=${byteCount}`);
   }
 }
 
@@ -26,7 +38,9 @@ export function createHttpTransport({ fetch, ip, port = 80 }) {
     }
     assertBodySize(Number(response.headers.get('content-length')));
     const body = await response.text();
-    assertBodySize(encodeUtf8(body).length);
+    const byteCount = encodeUtf8(body).length;
+    assertBodySize(byteCount);
+    assertBodyComplete(byteCount, response.headers);
     return body;
   }
 

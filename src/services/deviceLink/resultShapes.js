@@ -1,3 +1,4 @@
+import { isExistingDate } from './dates';
 import {
   allowNull,
   isBoolean,
@@ -19,16 +20,16 @@ const MAX_CHANNEL_COUNT = 1_024;
 
 const isChannelKey = matchPattern(/^[1-9]\d{0,3}$/);
 const isCursor = (value) => isString(value) || isInteger(value);
-const isDate = matchPattern(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
+const isRemainingSeconds = (value) => isNumber(value) && value >= 0;
 const isTime = matchPattern(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+// Only the format of these two is checked: an unset clock must not cost the connection or the log.
 const isLocalTime = matchPattern(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/);
-const hasUtcFormat = matchPattern(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|\+00:00)$/);
-const isUtcTime = (value) => hasUtcFormat(value) && isNumber(Date.parse(value));
+const isUtcTime = matchPattern(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|\+00:00)$/);
 export const isIpv4 = matchPattern(/^((25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)(\.(?!$)|$)){4}$/);
 
 const isForces = matchRecord(
   isChannelKey,
-  matchShape({ rawValue: isInteger, remainingSeconds: allowNull(isNonNegativeInteger) }),
+  matchShape({ rawValue: isInteger, remainingSeconds: allowNull(isRemainingSeconds) }),
 );
 
 const isReadings = matchShape({
@@ -66,7 +67,7 @@ export const isSlot = matchShape({
   end: isTime,
 });
 
-export const isException = matchShape({ date: isDate, mode: matchOneOf(['on', 'off']) });
+export const isException = matchShape({ date: isExistingDate, mode: matchOneOf(['on', 'off']) });
 
 const isScheduleChannel = matchShape({
   channel: isNonNegativeInteger,

@@ -15,6 +15,12 @@ async function connectController(type, options) {
   return { device, link: await harness.connectLink(device, type) };
 }
 
+test('a controller whose clock shows an impossible time connects, and reports 1970', async () => {
+  overrideResults(harness.boilerRoom, 'getStatus', { localTime: '0000-00-00T00:00:00' });
+  const link = await connectBoilerRoom();
+  expect((await waitForResult(link.getStatus())).localTime).toBe('1970-01-01T00:00:00');
+});
+
 describe('variables', () => {
   test.each(['ble', 'ip'])('lists every page over %s', async (type) => {
     const { link } = await connectController(type, { variableCount: 450, mtu: 23 });
@@ -65,6 +71,20 @@ describe('schedule', () => {
     expect((await waitForError(link.writeSchedule(draft))).code).toBe('conflict');
   });
 
+  test.each(['2027-02-29', '2027-04-31', '2027-13-01', '2027-01-00', '0000-00-00'])(
+    'an exception on %s is an invalid response',
+    async (date) => {
+      harness.boilerRoom.setSchedule(1, { exceptions: [{ date, mode: 'off' }] });
+      expect((await waitForError(link.readSchedule())).code).toBe('invalidResponse');
+    },
+  );
+
+  test('an exception on a leap day is read', async () => {
+    const leapDay = { date: '2028-02-29', mode: 'off' };
+    harness.boilerRoom.setSchedule(1, { exceptions: [leapDay] });
+    expect((await waitForResult(link.readSchedule()))[0].exceptions).toEqual([leapDay]);
+  });
+
   test('repeating a write succeeds despite its old revision', async () => {
     const result = await waitForResult(link.writeSchedule(draft));
     expect(await waitForResult(link.writeSchedule(draft))).toEqual(result);
@@ -72,6 +92,27 @@ describe('schedule', () => {
 });
 
 describe('events', () => {
+  async function readChangedEvent(changes) {
+    const link = await connectBoilerRoom();
+    const [event] = (await waitForResult(link.readEvents())).events;
+    overrideResults(harness.boilerRoom, 'readEvents', { events: [{ ...event, ...changes }] });
+    return (await waitForResult(link.readEvents())).events[0];
+  }
+
+  test.each([
+    ['occurredAt', '0000-00-00T00:00:00Z'],
+    ['occurredAt', '2027-02-31T10:00:00Z'],
+    ['occurredAt', '2027-03-01T25:00:00Z'],
+    ['ackAt', '2027-13-01T10:00:00Z'],
+  ])('an event with %s=%s is kept, dated 1970', async (property, time) => {
+    expect((await readChangedEvent({ [property]: time }))[property]).toBe('1970-01-01T00:00:00Z');
+  });
+
+  test('an event with a message over 200 characters is kept whole', async () => {
+    const message = 'é'.repeat(201);
+    expect((await readChangedEvent({ message })).message).toBe(message);
+  });
+
   test('pages hold 200 events', async () => {
     const { link } = await connectController('ip', { eventCount: 250 });
     const first = await waitForResult(link.readEvents(null));

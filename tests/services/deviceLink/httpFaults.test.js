@@ -63,6 +63,38 @@ test('a stalled body times out after 5 s, although text() resolves on abort', as
   expect([error.code, Date.now() - startTime]).toEqual(['timeout', 5_000]);
 });
 
+function createFetchWithHeaders(headers, rewriteBody = (body) => body) {
+  return async (url, options) => {
+    const body = await (await harness.fetch(url, options)).text();
+    return { status: 200, headers: new Headers(headers), text: async () => rewriteBody(body) };
+  };
+}
+
+test('a connection that drops in mid-body is unreachable, not a foreign device', async () => {
+  const fetch = createFetchWithHeaders({ 'content-length': 180 }, (body) => body.slice(0, 40));
+  const link = harness.createLink(harness.chillers, 'ip', { fetch });
+  expect((await waitForError(link.connect())).code).toBe('unreachable');
+});
+
+test('a web page whose byte order mark was dropped is a foreign device', async () => {
+  const fetch = createFetchWithHeaders({ 'content-length': 9 }, () => '<html>');
+  const link = harness.createLink(harness.chillers, 'ip', { fetch });
+  expect((await waitForError(link.connect())).code).toBe('foreignDevice');
+});
+
+test('a compressed body can be longer than its text', async () => {
+  const fetch = createFetchWithHeaders({ 'content-length': 1_000, 'content-encoding': 'gzip' });
+  const link = harness.createLink(harness.chillers, 'ip', { fetch });
+  expect((await waitForResult(link.connect())).serial).toBe(harness.chillers.serial);
+});
+
+test('a force with a fraction of a second remaining is reported', async () => {
+  const link = await connectChillers();
+  const force = { rawValue: 1, remainingSeconds: 899.5 };
+  overrideResults(harness.chillers, 'readPoints', { forces: { [OUTPUT]: force } });
+  expect((await waitForResult(link.readPoint(OUTPUT))).force).toEqual(force);
+});
+
 test('a repeated POST executes a force once', async () => {
   async function fetch(url, options) {
     await harness.fetch(url, options);
