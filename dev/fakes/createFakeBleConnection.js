@@ -1,5 +1,5 @@
 import { createGattServer } from '@dev/simulator/createGattServer';
-import { getResponseDelayMs } from '@dev/simulator/helpers';
+import { getResponseDelayMs } from '@dev/simulator/getResponseDelayMs';
 import { getMaxFragmentBytes } from '@services/deviceLink/fragments';
 import { CHARACTERISTIC_UUIDS, DEFAULT_MTU } from '@services/deviceLink/protocol';
 import { fromByteArray, toByteArray } from 'base64-js';

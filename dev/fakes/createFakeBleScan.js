@@ -1,4 +1,5 @@
-import { appendToLog, createDrift } from '@dev/simulator/helpers';
+import { appendToLog } from '@dev/simulator/appendToLog';
+import { createDrift } from '@dev/simulator/valueSources';
 import { createBleError } from './createBleError';
 
 /** The scanning half of the fake BleManager. `getAdapterError` returns undefined while it is on. */

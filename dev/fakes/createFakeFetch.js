@@ -1,4 +1,5 @@
-import { appendToLog, getResponseDelayMs } from '@dev/simulator/helpers';
+import { appendToLog } from '@dev/simulator/appendToLog';
+import { getResponseDelayMs } from '@dev/simulator/getResponseDelayMs';
 import { isWifiConnected } from './createPhoneState';
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d{1,3}){3})$/;

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { createRandomHex } from '@dev/simulator/createRandomHex';
 import { isWifiConnected } from './createPhoneState';
 
 function getNetworkType(phoneState) {
@@ -13,8 +14,8 @@ function subscribeToValue(phone, getValue, listener) {
 }
 
 function createUuid() {
-  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
-    Math.floor(Math.random() * 16).toString(16),
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x+/g, ({ length }) =>
+    createRandomHex(length),
   );
 }
 

@@ -1,6 +1,7 @@
 import { isString } from '@services/deviceLink/predicates';
 import { MAX_EVENTS_PER_PAGE } from '@services/deviceLink/protocol';
-import { createRandomHex, fitItems } from './helpers';
+import { createRandomHex } from './createRandomHex';
+import { fitItems } from './fitItems';
 import { assertParams } from './ProtocolError';
 
 const MINUTE_MS = 60_000;

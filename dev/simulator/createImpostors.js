@@ -1,7 +1,7 @@
 import { findModel, PROTOCOL_VERSION } from '@manufacturer/models';
 import { createGattTable, encodeAdvertisement } from './bluetoothProfile';
 import { createSimulatedDevice } from './createSimulatedDevice';
-import { appendToLog } from './helpers';
+import { appendToLog } from './appendToLog';
 
 const HEART_RATE_SERVICE_UUID = '0000180d-0000-1000-8000-00805f9b34fb';
 const HTML_HEADERS = { 'content-type': 'text/html' };

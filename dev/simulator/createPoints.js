@@ -1,4 +1,4 @@
-import { readSource } from './helpers';
+import { readSource } from './valueSources';
 import { createGroups } from './pointLayouts';
 import { assertParams, assertRange } from './ProtocolError';
 

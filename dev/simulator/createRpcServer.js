@@ -1,6 +1,6 @@
 import { computeSignature } from '@services/deviceLink/messages';
 import { isObject, isPositiveInteger } from '@services/deviceLink/predicates';
-import { createRandomHex } from './helpers';
+import { createRandomHex } from './createRandomHex';
 import { assertParams, ProtocolError } from './ProtocolError';
 
 const SESSION_EXPIRY_MS = 300_000;

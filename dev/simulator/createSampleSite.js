@@ -1,7 +1,7 @@
 import { createImpostors } from './createImpostors';
 import { createSimulatedDevice } from './createSimulatedDevice';
 import { createSite } from './createSite';
-import { createDrift } from './helpers';
+import { createDrift } from './valueSources';
 import {
   createBoilerRoomEvents,
   createMeterEvents,

@@ -8,7 +8,7 @@ import { createRpcServer } from './createRpcServer';
 import { createSchedules } from './createSchedules';
 import { createVariables } from './createVariables';
 import { createWifi } from './createWifi';
-import { appendToLog } from './helpers';
+import { appendToLog } from './appendToLog';
 import { ProtocolError } from './ProtocolError';
 
 export const DEVICE_MODES = ['normal', 'slow', 'unreachable', 'refusing'];

@@ -1,6 +1,7 @@
 import { isString, matchArray } from '@services/deviceLink/predicates';
 import { MAX_REFS_PER_REQUEST } from '@services/deviceLink/protocol';
-import { createDrift, fitItems, readSource } from './helpers';
+import { createDrift, readSource } from './valueSources';
+import { fitItems } from './fitItems';
 import { assertParams } from './ProtocolError';
 
 const MAX_PAGE_LENGTH = 200;

@@ -1,7 +1,7 @@
 import { encodeUtf8 } from '@services/deviceLink/messages';
 import { isString } from '@services/deviceLink/predicates';
 import { isIpv4 } from '@services/deviceLink/resultShapes';
-import { fitItems } from './helpers';
+import { fitItems } from './fitItems';
 import { assertParams, assertRange, ProtocolError } from './ProtocolError';
 
 function validateSettings({ ssid, password, addressing }) {

@@ -1,4 +1,4 @@
-import { createDrift } from './helpers';
+import { createDrift } from './valueSources';
 
 function createAnalog(ref, name, unit, [min, max], source) {
   return { ref, name, type: 'analog', unit, min, max, source };

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { getResponseDelayMs } from './helpers';
+import { getResponseDelayMs } from './getResponseDelayMs';
 
 export const LOOPBACK_IP = '127.0.0.1';
 
