@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fetch } from 'expo/fetch';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -29,7 +30,8 @@ export function createNativeServices() {
     checkBluetoothPermission,
     createUuid: randomUUID,
     downloader,
-    fetch: (url, options) => globalThis.fetch(url, options),
+    // Not the global, which a build setting can turn into a fetch that always follows redirects.
+    fetch,
     fileReader,
     files,
     getBleManager,

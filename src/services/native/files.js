@@ -2,11 +2,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 // Paths are relative to the document directory, whose location changes with each iOS update.
 
-function getFile(path) {
+export function getFile(path) {
   return new File(Paths.document, path);
 }
 
-function prepareFile(path) {
+/** Returns the file at `path`, after creating its directories. */
+export function prepareFile(path) {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;

@@ -17,6 +17,14 @@ test('writeText creates the directories and writes UTF-8 with its byte order mar
   expect([...bytes]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xa9]);
 });
 
+test('a path with spaces, accents and a percent sign names one file', async () => {
+  const path = 'reports/Bât. A/100% é.csv';
+
+  await files.writeText(path, 'text');
+
+  expect(await new File(files.getUri(path)).text()).toBe('text');
+});
+
 test('importFile moves a file out of the cache', async () => {
   const source = new File(Paths.cache, 'printed.pdf');
   source.write('%PDF');
