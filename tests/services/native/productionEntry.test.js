@@ -10,6 +10,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
+jest.mock('expo-text-extractor/build/ExpoTextExtractorModule', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
 
 const createClient = jest.fn();
