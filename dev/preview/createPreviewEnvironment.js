@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { createFakeEnvironment } from '@dev/fakes/createFakeEnvironment';
 import { loadSampleRecords } from '@dev/samples/loadSampleRecords';
@@ -15,7 +16,7 @@ export function createPreviewEnvironment() {
     keyPrefix: KEY_PREFIX,
     phone: { languageCode: getLocales()[0].languageCode },
   });
-  environment.subscribeToSharedFiles(presentSharedFile);
+  if (Platform.OS === 'web') environment.subscribeToSharedFiles(presentSharedFile);
   const appStore = createStore(() => ({ isRunning: true }));
 
   /** Stops the app, runs `changeStorage`, and starts the app again, as a kill and a launch do. */
