@@ -1,8 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { createMemoryDisk } from '@dev/fakes/createMemoryDisk';
 import { createSampleSite, SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
 import { LOOPBACK_IP, serveDevice } from '@dev/simulator/serveDevice';
+import { saveDevice } from '@operations/saveDevice';
 import { createDeviceLink, createHttpTransport } from '@services/deviceLink';
+import { createAppProcess } from '@tests/support/createAppProcess';
 
 let site;
 let stopCallbacks;
@@ -69,4 +72,14 @@ test('a declared length above 256 KiB is refused before the body arrives', async
     response.writeHead(200, { 'content-length': 256 * 1_024 + 1 }).flushHeaders();
   });
   await expect(createLink(port).connect()).rejects.toMatchObject({ code: 'foreignDevice' });
+});
+
+test('the preview saves a simulator that listens on loopback', async () => {
+  const port = await startSimulator(site.getDevice(SAMPLE_SERIALS.chillers));
+  const { runtime, kill } = await createAppProcess({ site, disk: createMemoryDisk() });
+  stopCallbacks.push(kill);
+  await saveDevice(runtime, { endpoint: { transport: 'ip', ip: LOOPBACK_IP, port } });
+  expect(runtime.repositories.devices.findBySerial(SAMPLE_SERIALS.chillers)).toMatchObject({
+    port,
+  });
 });
