@@ -52,7 +52,7 @@ export function createForceRecords({ deviceId, slice, repository }) {
   async function moveUnsettledWrites(sessionId) {
     if (!findUnsettledSessionId()) return;
     const forces = slice
-      .get()
+      .getState()
       .forces.map((record) => (record.unsettledWrite ? { ...record, sessionId } : record));
     slice.setState({ forces });
     const hasPendingForce = forces.some(
