@@ -7,7 +7,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[typography[variant], { minWidth: 0, color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
   );

@@ -36,6 +36,6 @@ const useStyles = createUseStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  outlined: { minWidth: 56, borderRadius: radius.md, borderWidth: 1, borderColor: colors.border },
+  outlined: { borderRadius: radius.md, borderWidth: 1, borderColor: colors.border },
   disabled: { opacity: 0.38 },
 }));

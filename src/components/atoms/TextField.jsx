@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Stack } from './Stack';
 import { useStyles } from './TextField.styles';
+import { useAnnouncement } from './useAnnouncement';
 
 const VERBATIM_PROPS = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 
@@ -38,6 +39,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error);
 
   function handleFocus() {
     setIsFocused(true);
@@ -77,7 +79,7 @@ export function TextField({
               {...inputProps}
             />
             {suffix ? (
-              <AppText color="textSecondary" style={styles.suffix}>
+              <AppText color="textSecondary" numberOfLines={1} style={styles.suffix}>
                 {suffix}
               </AppText>
             ) : null}

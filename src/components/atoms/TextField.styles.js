@@ -36,6 +36,11 @@ export const useStyles = createUseStyles((colors) => ({
     paddingTop: LABEL_OVERLAP + spacing.xs,
     textAlignVertical: 'top',
   },
-  suffix: { alignSelf: 'flex-end', paddingRight: spacing.md, paddingBottom: spacing.sm },
+  suffix: {
+    maxWidth: '50%',
+    alignSelf: 'flex-end',
+    paddingRight: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   message: { paddingHorizontal: spacing.xs },
 }));

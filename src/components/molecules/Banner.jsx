@@ -7,7 +7,10 @@ import { Row } from '@components/atoms/Row';
 import { Spinner } from '@components/atoms/Spinner';
 import { Stack } from '@components/atoms/Stack';
 import { TONE_COLORS } from '@components/atoms/toneColors';
+import { useAnnouncement } from '@components/atoms/useAnnouncement';
 import { radius, spacing, TOUCH_TARGET } from '@themes/tokens';
+
+const MAX_INLINE_MESSAGE_LENGTH = 70;
 
 /**
  * An inline notice. `actions` holds Button props; they sit beside a short message and wrap
@@ -16,12 +19,15 @@ import { radius, spacing, TOUCH_TARGET } from '@themes/tokens';
 export function Banner({ tone = 'primary', icon, busy, title, message, actions = [], style }) {
   const { colors } = useTheme();
   const { content, container } = TONE_COLORS[tone];
+  const isWide = Boolean(title && message) || message?.length > MAX_INLINE_MESSAGE_LENGTH;
+  const isAlert = tone === 'error' || tone === 'warning';
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[container] }, style]}>
       <Row
         gap="md"
         align={title && message ? 'flex-start' : 'center'}
-        style={[styles.content, title && message && styles.wideContent]}
+        style={[styles.content, isWide && styles.wideContent]}
       >
         {busy ? <Spinner color={content} /> : <AppIcon name={icon} size={22} color={content} />}
         <Stack fill gap="xs">
@@ -38,7 +44,7 @@ export function Banner({ tone = 'primary', icon, busy, title, message, actions =
         </Stack>
       </Row>
       {actions.length > 0 ? (
-        <Row wrap justify="flex-end" style={styles.actions}>
+        <Row wrap justify="flex-end" style={[styles.actions, isWide && styles.wideActions]}>
           {actions.map((action) => (
             <Button key={action.label} variant="text" color={content} {...action} />
           ))}
@@ -53,6 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     minHeight: TOUCH_TARGET,
     paddingLeft: spacing.md,
@@ -63,4 +70,5 @@ const styles = StyleSheet.create({
   wideContent: { flexBasis: '100%' },
   message: { fontSize: 14, lineHeight: 20 },
   actions: { maxWidth: '100%', rowGap: 0, columnGap: 0 },
+  wideActions: { marginTop: -spacing.md },
 });

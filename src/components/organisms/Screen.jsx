@@ -1,17 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '@components/atoms/Row';
 import { spacing } from '@themes/tokens';
 import { useStyles } from './Screen.styles';
 
+// The room between a focused field and the keyboard, for the field's hint or error.
+const FIELD_CLEARANCE = 64;
+const STICKY_FOOTER_HEIGHT = 72;
+
 /**
  * The frame of every screen: `toolbar`, a scrolling body, and `footer` buttons within reach of a
- * thumb. With `scrollable={false}` the child is a list that scrolls by itself.
+ * thumb. With `scrollable={false}` the child is a list that scrolls by itself. With
+ * `stickyFooter` the footer, which then submits a form, stays above the keyboard.
  */
-export function Screen({ toolbar, footer, scrollable = true, children }) {
+export function Screen({ toolbar, footer, stickyFooter = false, scrollable = true, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -22,7 +27,7 @@ export function Screen({ toolbar, footer, scrollable = true, children }) {
       {toolbar}
       {scrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={spacing.xxl * 2}
+          bottomOffset={FIELD_CLEARANCE + (stickyFooter ? STICKY_FOOTER_HEIGHT : 0)}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
           contentContainerStyle={styles.content}
@@ -33,17 +38,19 @@ export function Screen({ toolbar, footer, scrollable = true, children }) {
         <View style={styles.body}>{children}</View>
       )}
       {footer ? (
-        <Row
-          gap="md"
-          align="stretch"
-          style={[
-            styles.footer,
-            !hasTabBar && styles.raisedFooter,
-            { paddingBottom: bottomInset + spacing.md },
-          ]}
-        >
-          {footer}
-        </Row>
+        <KeyboardStickyView enabled={stickyFooter} offset={{ opened: bottomInset }}>
+          <Row
+            gap="md"
+            align="stretch"
+            style={[
+              styles.footer,
+              !hasTabBar && styles.raisedFooter,
+              { paddingBottom: bottomInset + spacing.md },
+            ]}
+          >
+            {footer}
+          </Row>
+        </KeyboardStickyView>
       ) : null}
     </View>
   );

@@ -2,8 +2,10 @@ import { createUseStyles } from '@themes/createUseStyles';
 import { radius, spacing } from '@themes/tokens';
 
 export const useStyles = createUseStyles((colors) => ({
+  layer: { flex: 1 },
   wrapper: { marginTop: 0, marginBottom: 0 },
-  container: { flex: 1 },
+  // On iOS, Paper passes a height on to the inner of its two layers, but not a flex.
+  container: { height: '100%' },
   keyboardArea: { flex: 1 },
   dismissArea: { flexGrow: 1 },
   sheet: {
@@ -15,5 +17,11 @@ export const useStyles = createUseStyles((colors) => ({
   },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
   title: { flex: 1 },
-  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, paddingTop: spacing.xs },
+  footer: {
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  dividedFooter: { borderTopColor: colors.border },
 }));

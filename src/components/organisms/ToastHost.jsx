@@ -3,6 +3,7 @@ import Toast from 'react-native-toast-message';
 import { AppIcon } from '@components/atoms/AppIcon';
 import { AppText } from '@components/atoms/AppText';
 import { Row } from '@components/atoms/Row';
+import { useAnnouncement } from '@components/atoms/useAnnouncement';
 import { createUseStyles } from '@themes/createUseStyles';
 import { radius, spacing } from '@themes/tokens';
 
@@ -11,6 +12,7 @@ const BOTTOM_OFFSET = 140;
 
 function ToastMessage({ message }) {
   const styles = useStyles();
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row aria-live="polite" style={styles.toast}>
@@ -40,6 +42,7 @@ export function ToastHost() {
 
 const useStyles = createUseStyles((colors) => ({
   toast: {
+    pointerEvents: 'none',
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { DoubleTapShield } from '@components/organisms/DoubleTapShield';
+import { SheetHost } from '@components/organisms/SheetHost';
 import { ToastHost } from '@components/organisms/ToastHost';
 import { createDialogQueue, DialogContext } from '@context/DialogContext';
 import { RuntimeContext } from '@context/RuntimeContext';
@@ -13,10 +13,12 @@ function ThemedContent({ children }) {
   const { appearance } = useSettings();
   return (
     <ThemeProvider appearance={appearance}>
-      {children}
-      <ResumeForcePrompt />
-      <DialogHost />
-      <ToastHost />
+      <SheetHost>
+        {children}
+        <ResumeForcePrompt />
+        <DialogHost />
+        <ToastHost />
+      </SheetHost>
     </ThemeProvider>
   );
 }
@@ -27,9 +29,7 @@ export function AppProviders({ runtime, children }) {
     <RuntimeContext value={runtime}>
       <DialogContext value={dialogQueue}>
         <I18nextProvider i18n={runtime.i18n}>
-          <DoubleTapShield>
-            <ThemedContent>{children}</ThemedContent>
-          </DoubleTapShield>
+          <ThemedContent>{children}</ThemedContent>
         </I18nextProvider>
       </DialogContext>
     </RuntimeContext>

@@ -1,4 +1,5 @@
 import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@components/atoms/AppText';
 import { Button } from '@components/atoms/Button';
@@ -9,7 +10,11 @@ import { Sheet } from '@components/organisms/Sheet';
 import { DialogContext } from '@context/DialogContext';
 
 function DialogItem({ value, detail, onAnswer, ...rowProps }) {
-  const right = detail ? <AppText variant="value">{detail}</AppText> : null;
+  const right = detail ? (
+    <AppText variant="value" align="right" maxFontSizeMultiplier={1.3} style={styles.detail}>
+      {detail}
+    </AppText>
+  ) : null;
   return (
     <ListRow
       right={right}
@@ -51,3 +56,5 @@ export function DialogHost() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ detail: { maxWidth: '45%' } });
