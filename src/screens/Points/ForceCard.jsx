@@ -41,7 +41,7 @@ function ForceExplanation({ force, isConnected }) {
   );
 }
 
-export function ForceCard({ device, point, reading, force, onSheetClose }) {
+export function ForceCard({ device, point, reading, force, pointForm, onSheetClose }) {
   const { t } = useTranslation('forcing');
   const styles = useStyles();
   const { formatValueWithUnit } = usePointText();
@@ -97,7 +97,12 @@ export function ForceCard({ device, point, reading, force, onSheetClose }) {
         />
       ) : null}
       {isAnalog(point) ? (
-        <AnalogForceForm point={point} disabled={!canForce} onSubmit={setRequestedRawValue} />
+        <AnalogForceForm
+          point={point}
+          pointForm={pointForm}
+          canForce={canForce}
+          onSubmit={setRequestedRawValue}
+        />
       ) : null}
       {!isAnalog(point) || force ? (
         <Row gap="md" align="stretch">

@@ -8,7 +8,15 @@ import { useDialogs } from '@hooks/useDialogs';
 import { useOutputRelease } from './useOutputRelease';
 import { useStatusSetter } from './useStatusSetter';
 
-/** The main button releases a forced output, marks an untested point OK, then moves on. */
+const MARK_LABEL_KEYS = { ok: 'markOk', fault: 'markFault' };
+
+/** The status that the main button gives to `point`, or null when it has one already. */
+function getProposedStatus(point, okBlocker) {
+  if (point.status !== 'untested') return null;
+  return okBlocker === 'deviceFault' ? 'fault' : 'ok';
+}
+
+/** The main button releases a forced output, marks an untested point, then moves on. */
 export function PointDetailFooter({
   deviceId,
   points,
@@ -23,8 +31,8 @@ export function PointDetailFooter({
   const { showToast } = useDialogs();
   const releaseOutput = useOutputRelease(deviceId, point);
   const setStatus = useStatusSetter(deviceId, point.channel);
-  const shouldMarkOk = point.status === 'untested';
-  const isBlocked = shouldMarkOk && okBlocker !== null;
+  const proposedStatus = getProposedStatus(point, okBlocker);
+  const isBlocked = proposedStatus === 'ok' && okBlocker !== null;
   const nextUntested = findNextUntested(points, point.channel);
 
   async function openAdjacentPoint(offset) {
@@ -35,7 +43,7 @@ export function PointDetailFooter({
   const [advance, isAdvancing] = useAsyncAction(async () => {
     if (tapGuard.isBlocking() || !(await finishEditing())) return;
     if (force && !(await releaseOutput(force))) return;
-    if (shouldMarkOk && !(await setStatus('ok'))) return;
+    if (proposedStatus && !(await setStatus(proposedStatus))) return;
     if (!navigation.isFocused()) return;
     tapGuard.restart();
     if (nextUntested) {
@@ -46,11 +54,10 @@ export function PointDetailFooter({
     }
   });
 
-  const icon = shouldMarkOk ? 'check' : 'arrow-right';
   const labelKey = [
     'advance',
     force && 'release',
-    shouldMarkOk && 'markOk',
+    MARK_LABEL_KEYS[proposedStatus],
     nextUntested ? 'next' : 'finish',
   ]
     .filter(Boolean)
@@ -66,21 +73,20 @@ export function PointDetailFooter({
       />
       <Button
         fill
-        icon={isBlocked ? undefined : icon}
+        variant={proposedStatus === 'fault' ? 'danger' : 'primary'}
         label={t(labelKey)}
         accessibilityHint={isBlocked ? t(`okBlockers.${okBlocker}`) : undefined}
         disabled={isBlocked}
         loading={isAdvancing}
         onPress={advance}
       />
-      {isBlocked ? (
-        <IconButton
-          outlined
-          icon="chevron-right"
-          label={t('nextPoint')}
-          onPress={() => openAdjacentPoint(1)}
-        />
-      ) : null}
+      <IconButton
+        outlined
+        icon="chevron-right"
+        label={t('nextPoint')}
+        disabled={isAdvancing}
+        onPress={() => openAdjacentPoint(1)}
+      />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { Screen } from '@components/organisms/Screen';
 import { Toolbar } from '@components/organisms/Toolbar';
 import { useRuntime } from '@context/RuntimeContext';
+import { isForceOverridden } from '@domain/forces';
 import {
   findByChannel,
   getOkBlocker,
@@ -28,7 +29,9 @@ function PointDetail({ navigation, device, points, point }) {
   const force = useForce(device.id, point.channel);
   const pointForm = usePointForm(device.id, point);
   const tapGuard = useDoubleTapGuard();
-  const okBlocker = getOkBlocker(point, reading);
+  const okBlocker = isForceOverridden(force, reading)
+    ? 'forceOverridden'
+    : getOkBlocker(point, reading);
   useLivePoint(device.id, point.channel);
 
   const subtitle = [point.label && getTerminalName(point), formatSignal(point), device.name]
@@ -61,6 +64,7 @@ function PointDetail({ navigation, device, points, point }) {
           point={point}
           reading={reading}
           force={force}
+          pointForm={pointForm}
           onSheetClose={tapGuard.restart}
         />
       ) : null}

@@ -52,7 +52,7 @@ export const PointRow = memo(function PointRow({ deviceId, point, onOpen }) {
             ) : null}
           </Row>
         </Stack>
-        <Stack align="flex-end" style={styles.value}>
+        <Stack style={styles.value}>
           <PointValue
             point={point}
             reading={reading}
@@ -61,7 +61,7 @@ export const PointRow = memo(function PointRow({ deviceId, point, onOpen }) {
             align="right"
           />
           {reading?.isStale ? (
-            <AppText variant="badge" color="textSecondary">
+            <AppText variant="badge" color="textSecondary" align="right">
               {t('common:stale')}
             </AppText>
           ) : null}

@@ -8,20 +8,16 @@ import { Row } from '@components/atoms/Row';
 import { Banner } from '@components/molecules/Banner';
 import { FormField } from '@components/molecules/FormField';
 import { isAnalog } from '@domain/points';
-import { parsePointForm } from '@domain/pointSchemas';
 import { usePointText } from '@hooks/usePoints';
 import { describeError } from '@i18n/describeError';
 import { useStyles } from './PointDetailScreen.styles';
 import { SensorRangeSheet } from './SensorRangeSheet';
 
 /** Previews the typed coefficients on the current reading, before they are saved. */
-function ScalingFormula({ point, reading, form }) {
+function ScalingFormula({ draftPoint, reading }) {
   const styles = useStyles();
   const { formatFormula } = usePointText();
-  const draftPoint = { ...point, ...parsePointForm(form.values, {}) };
-  const isUsable =
-    draftPoint.coefA && draftPoint.coefB !== null && !form.errors.coefA && !form.errors.coefB;
-  if (!isUsable || !reading || reading.fault) return null;
+  if (!draftPoint || !reading || reading.fault) return null;
   return (
     <View style={styles.formula}>
       <AppText
@@ -38,7 +34,7 @@ function ScalingFormula({ point, reading, form }) {
 export function PointSettingsCard({
   point,
   reading,
-  pointForm: { form, saveError, saveValues, applyCoefficients },
+  pointForm: { form, draftPoint, saveError, saveValues, applyCoefficients },
 }) {
   const { t } = useTranslation('points');
   const styles = useStyles();
@@ -85,7 +81,7 @@ export function PointSettingsCard({
             <FormField {...fieldProps} name="coefA" type="decimal" label={t('fields.coefA')} />
             <FormField {...fieldProps} name="coefB" type="decimal" label={t('fields.coefB')} />
           </Row>
-          <ScalingFormula point={point} reading={reading} form={form} />
+          <ScalingFormula draftPoint={draftPoint} reading={reading} />
           <Button
             variant="text"
             icon="ruler"

@@ -5,6 +5,9 @@ import { isAnalog } from '@domain/points';
 import { usePointText } from '@hooks/usePoints';
 
 const NO_VALUE = '—';
+// A longer value takes a smaller variant, so that it never breaks across lines on a narrow phone.
+const MAX_FULL_SIZE_LENGTH = 7;
+const COMPACT_VARIANTS = { display: 'metric', value: 'label', heading: 'label' };
 
 /** The scaled value, greyed when stale. A device fault takes the place of the number. */
 export function PointValue({ point, reading, variant, faultVariant, ...textProps }) {
@@ -32,11 +35,12 @@ export function PointValue({ point, reading, variant, faultVariant, ...textProps
       </AppText>
     );
   }
+  const value = formatValue(point, reading.rawValue);
   return (
     <ValueText
-      variant={variant}
+      variant={value.length > MAX_FULL_SIZE_LENGTH ? COMPACT_VARIANTS[variant] : variant}
       color={reading.isStale ? 'textSecondary' : 'text'}
-      value={formatValue(point, reading.rawValue)}
+      value={value}
       unit={isAnalog(point) ? point.unit : undefined}
       {...textProps}
     />

@@ -9,7 +9,10 @@ function differsFrom(point, changes) {
   return Object.entries(changes).some(([name, value]) => point[name] !== value);
 }
 
-/** The label and scaling form of `point`. It saves when a field is left, and before leaving. */
+/**
+ * The label and scaling form of `point`. It saves when a field is left, and before leaving.
+ * `draftPoint` is the point as typed so far, or null while a field is invalid.
+ */
 export function usePointForm(deviceId, point) {
   const { points } = useRuntime().repositories;
   const { formatNumber } = useFormatter();
@@ -45,7 +48,11 @@ export function usePointForm(deviceId, point) {
     return saveValues(values);
   }
 
-  const hasUnsavedInput = differsFrom(point, parsePointForm(form.values, {}));
+  const typedSettings = parsePointForm(form.values, {});
+  const hasUnsavedInput = differsFrom(point, typedSettings);
+  const draftPoint = pointFormSchema.isValidSync(form.values)
+    ? { ...point, ...typedSettings }
+    : null;
 
   /** Resolves to true when the input is stored or the user agrees to discard it. */
   async function finishEditing() {
@@ -55,5 +62,5 @@ export function usePointForm(deviceId, point) {
   }
 
   useLeaveGuard(hasUnsavedInput, finishEditing);
-  return { form, saveError, saveValues, applyCoefficients, finishEditing };
+  return { form, draftPoint, saveError, saveValues, applyCoefficients, finishEditing };
 }

@@ -134,6 +134,51 @@ test('an output that does not follow its force is flagged', async () => {
   expect(screen.getByText(/does not follow its force \(On\)/)).toBeOnTheScreen();
 });
 
+test('an output cannot be marked OK while it does not follow its force', async () => {
+  const { module } = await forceHeatingPump();
+
+  module.setManualOverride(CHANNELS.heatingPump, 0);
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', { name: 'Release, mark OK, next' })).toBeDisabled();
+  expect(getStatusOption('OK')).toBeDisabled();
+});
+
+describe('scaling that is still being typed', () => {
+  async function typeCoefficientAndValue(coefficientText, valueText) {
+    const environment = await openAirHandler();
+    await openPoint('Heating valve');
+    await fillField('Value to force', valueText);
+    fireEvent.changeText(screen.getByLabelText('Coefficient a'), coefficientText);
+    await advanceTime(0);
+    return environment;
+  }
+
+  test('converts the value to force', async () => {
+    await typeCoefficientAndValue('0.2', '60');
+
+    await press('Force');
+
+    expect(screen.getByText('Force Heating valve to 60.0 %?')).toBeOnTheScreen();
+    expect(screen.getByText('Raw 300 · 3.00 V')).toBeOnTheScreen();
+  });
+
+  test('sets the range of the value to force', async () => {
+    await typeCoefficientAndValue('0.01', '60');
+
+    await press('Force');
+
+    expect(screen.getByText(/This output takes 0.00 to 10.00/)).toBeOnTheScreen();
+  });
+
+  test('disables Force, with the reason, while it is invalid', async () => {
+    await typeCoefficientAndValue('0.2x', '60');
+
+    expect(screen.getByRole('button', { name: 'Force' })).toBeDisabled();
+    expect(screen.getByText('Correct the label or scaling below first.')).toBeOnTheScreen();
+  });
+});
+
 test('OK stays available after the force is released', async () => {
   await forceHeatingPump();
 

@@ -55,6 +55,27 @@ describe('status', () => {
     expect(screen.getByText('10 of 16 validated')).toBeOnTheScreen();
   });
 
+  test('one tap marks an input that reports a fault as Fault', async () => {
+    const { module } = await openDetail('Return air CO₂');
+    module.setFault(CHANNELS.returnAir, 'overRange');
+    await advanceTime(1000);
+
+    await press('Mark Fault and go to next');
+
+    await press('Back');
+    expect(screen.getByText('2 faults · 5 untested')).toBeOnTheScreen();
+  });
+
+  test('Next point skips an input without marking it', async () => {
+    await openDetail('Door switch');
+
+    await press('Next point');
+
+    expect(screen.getByRole('heading', { name: 'Supply fan' })).toBeOnTheScreen();
+    await press('Back');
+    expect(screen.getByText('9 of 16 validated')).toBeOnTheScreen();
+  });
+
   test('OK is disabled, with the reason, on an input that reports a fault', async () => {
     await openDetail('Duct pressure');
 
