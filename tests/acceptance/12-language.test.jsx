@@ -136,7 +136,7 @@ test('dates use Italian names', async () => {
 
 test('validation messages are Italian', async () => {
   await renderInItalian();
-  await press('Aggiungi per IP');
+  await press('Aggiungi tramite IP');
 
   await fillField('Indirizzo IP', '300.1.1.1');
 

@@ -57,6 +57,7 @@ export function DeviceAddressScreen({ navigation, route }) {
 
   return (
     <Screen
+      stickyFooter
       toolbar={
         <Toolbar
           title={t(device ? 'connection:editAddress' : 'addByIp')}

@@ -10,9 +10,9 @@ import { Toolbar } from '@components/organisms/Toolbar';
 import { useRuntime } from '@context/RuntimeContext';
 import { MAX_ACTIVE_SESSIONS } from '@domain/devices';
 import { useDevices } from '@hooks/useDevices';
-import { DeviceNotices } from './DeviceNotices';
 import { DeviceRow } from './DeviceRow';
 import { useStyles } from './DevicesScreen.styles';
+import { ForceNotices } from './ForceNotices';
 import { RenameSheet } from './RenameSheet';
 import { StorageProblemBanner } from './StorageProblemBanner';
 import { useExitPrompt } from './useExitPrompt';
@@ -30,11 +30,7 @@ export function DevicesScreen({ navigation }) {
   useExitPrompt();
 
   const scanAction = { icon: 'bluetooth', onPress: () => navigation.navigate('Scan') };
-  const addAction = {
-    icon: 'lan',
-    label: t('addByIp'),
-    onPress: () => navigation.navigate('DeviceAddress'),
-  };
+  const addAction = { icon: 'lan', onPress: () => navigation.navigate('DeviceAddress') };
 
   if (devices.length === 0) {
     return (
@@ -44,7 +40,10 @@ export function DevicesScreen({ navigation }) {
           illustration={<DeviceIllustration width={200} />}
           title={t('empty.title')}
           message={t('empty.message')}
-          actions={[{ ...scanAction, label: t('scanBluetooth') }, addAction]}
+          actions={[
+            { ...scanAction, label: t('scanBluetooth') },
+            { ...addAction, label: t('addByIp') },
+          ]}
         />
       </Screen>
     );
@@ -62,14 +61,15 @@ export function DevicesScreen({ navigation }) {
       footer={
         <>
           <Button fill label={t('scanShort')} {...scanAction} />
-          <Button fill variant="outlined" {...addAction} />
+          <Button fill variant="outlined" label={t('addByIpShort')} {...addAction} />
         </>
       }
     >
+      <ForceNotices />
       <FlatList
         data={devices}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={DeviceNotices}
+        ListHeaderComponent={<StorageProblemBanner style={styles.row} />}
         renderItem={({ item }) => <DeviceRow device={item} onRename={setRenamedDevice} />}
       />
       {renamedDevice ? (

@@ -3,7 +3,8 @@ import { radius, spacing } from '@themes/tokens';
 
 export const useStyles = createUseStyles((colors) => ({
   list: { padding: spacing.lg, paddingTop: spacing.xs },
-  notice: { marginTop: spacing.md },
+  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  noticesContent: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xs },
   row: { marginTop: spacing.md },
   rowContent: { padding: spacing.md, paddingLeft: spacing.lg },
   rowText: { gap: 2 },

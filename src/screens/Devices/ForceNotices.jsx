@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { Stack } from '@components/atoms/Stack';
 import { Banner } from '@components/molecules/Banner';
 import { useRuntime } from '@context/RuntimeContext';
 import { selectOwnForces } from '@domain/forces';
@@ -10,7 +10,6 @@ import { useSessionState } from '@hooks/useDeviceSession';
 import { useDevice } from '@hooks/useDevices';
 import { getSessionRoute } from '@screens/Session/getSessionRoute';
 import { useStyles } from './DevicesScreen.styles';
-import { StorageProblemBanner } from './StorageProblemBanner';
 
 function selectNotifiedIds(sessionsById) {
   return Object.keys(sessionsById).filter((deviceId) => {
@@ -59,18 +58,16 @@ function ForceNotice({ deviceId }) {
   );
 }
 
-/** The banners above the device list. */
-export function DeviceNotices() {
+/** Stays above the scrolling device list, so that a forced output is never out of sight. */
+export function ForceNotices() {
   const styles = useStyles();
   const deviceIds = useStore(useRuntime().sessions.store, useShallow(selectNotifiedIds));
+  if (deviceIds.length === 0) return null;
   return (
-    <>
+    <ScrollView style={styles.notices} contentContainerStyle={styles.noticesContent}>
       {deviceIds.map((deviceId) => (
-        <Stack key={deviceId} gap="md" style={styles.notice}>
-          <ForceNotice deviceId={deviceId} />
-        </Stack>
+        <ForceNotice key={deviceId} deviceId={deviceId} />
       ))}
-      <StorageProblemBanner style={styles.notice} />
-    </>
+    </ScrollView>
   );
 }

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@components/atoms/Card';
 import { EmptyState } from '@components/molecules/EmptyState';
+import { useStyles } from './ReportScreen.styles';
 
 export function NoRowsState() {
   const { t } = useTranslation('report');
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <Card padded={false}>
+    <Card padded={false} style={styles.emptyCard}>
       <EmptyState
         icon="clipboard-check-outline"
         title={t('empty.title')}

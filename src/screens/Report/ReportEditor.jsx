@@ -42,6 +42,7 @@ export function ReportEditor({ toolbar, deviceId, points, records }) {
 
   return (
     <Screen
+      stickyFooter
       toolbar={toolbar}
       footer={
         <>
@@ -70,14 +71,16 @@ export function ReportEditor({ toolbar, deviceId, points, records }) {
       {hasRows ? null : <NoRowsState />}
       <ListGroup>
         {hasRows ? <ReadingTimeRow deviceId={deviceId} period={report.readingPeriod} /> : null}
-        <ChoiceRow
-          role="switch"
-          icon="format-list-checks"
-          title={t('includeUntested')}
-          description={t('untestedCount', { count: report.totals.untested })}
-          checked={includesUntested}
-          onPress={() => setIncludesUntested(!includesUntested)}
-        />
+        {report.totals.untested > 0 ? (
+          <ChoiceRow
+            role="switch"
+            icon="format-list-checks"
+            title={t('includeUntested')}
+            description={t('untestedCount', { count: report.totals.untested })}
+            checked={includesUntested}
+            onPress={() => setIncludesUntested(!includesUntested)}
+          />
+        ) : null}
         {records.length > 0 ? <EarlierReports deviceId={deviceId} records={records} /> : null}
       </ListGroup>
 

@@ -26,7 +26,7 @@ function PreviewRow({ point, reading, force }) {
       <AppText variant="label" color="primary" style={styles.terminal}>
         {getTerminalName(point)}
       </AppText>
-      <Stack fill align="flex-start">
+      <Stack fill>
         <AppText variant="bodyStrong">{getPointName(point)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {t('channel', { channel: point.channel })}
@@ -36,9 +36,13 @@ function PreviewRow({ point, reading, force }) {
             {t('sensorRange.result', coefficients)}
           </AppText>
         ) : null}
-        {force ? <ForceBadge force={force} /> : null}
+        {force ? (
+          <Row>
+            <ForceBadge force={force} />
+          </Row>
+        ) : null}
       </Stack>
-      <Stack align="flex-end" style={styles.result}>
+      <Stack style={styles.result}>
         <PointValue
           point={point}
           reading={reading}
@@ -46,7 +50,11 @@ function PreviewRow({ point, reading, force }) {
           faultVariant="label"
           align="right"
         />
-        <AppText variant="badge" color={STATUS_COLORS[point.status] ?? 'textSecondary'}>
+        <AppText
+          variant="badge"
+          align="right"
+          color={STATUS_COLORS[point.status] ?? 'textSecondary'}
+        >
           {t(`statuses.${point.status}`)}
         </AppText>
       </Stack>

@@ -3,6 +3,7 @@ import { spacing } from '@themes/tokens';
 
 export const useStyles = createUseStyles((colors) => ({
   formatToggle: { minWidth: 124, justifyContent: 'center' },
+  emptyCard: { paddingTop: spacing.sm },
   kindRow: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

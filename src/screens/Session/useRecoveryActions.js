@@ -53,7 +53,7 @@ export function useRecoveryActions({ device, state, error, networkProblem, onEnt
   }
   if (networkProblem === 'offWifi')
     return [...listSwitchActions('ble'), createConnectAction('tryAnyway')];
-  if (networkProblem === 'noResponse') return [editAddress, retry];
+  if (networkProblem === 'noResponse') return [retry, editAddress];
   if (state === 'idle') return [createConnectAction('connect')];
   if (!error) return [];
   if (error.code === 'unauthorized')
