@@ -6,6 +6,18 @@ const LOAD_TIMEOUT_MS = 240_000;
 const BROWSER_ONLY_MESSAGES =
   /props\.pointerEvents|"shadow\*"|useNativeDriver|BackHandler is not supported|GL Driver|WebGL/;
 
+/** Runs in the page. */
+function replaceStoredText(replacements) {
+  const { restartApp, services } = globalThis.ferrulePreview;
+  return restartApp(async () => {
+    for (const key of await services.storage.getAllKeys()) {
+      let text = await services.storage.getItem(key);
+      for (const [oldText, newText] of replacements) text = text.replace(oldText, newText);
+      await services.storage.setItem(key, text);
+    }
+  });
+}
+
 /**
  * Opens the preview as a fresh install on a phone-sized page, and returns a driver for it. Pass
  * visible text through `t`, so that one script runs in every language.
@@ -39,6 +51,7 @@ export async function openPreview(
 
   // The last match is the one in the topmost sheet.
   const findByRole = (role, name) => page.getByRole(role, { name }).last();
+  const findByText = (text) => page.getByText(text).filter({ visible: true }).last();
 
   return {
     page,
@@ -46,7 +59,10 @@ export async function openPreview(
     t: createI18n(language).t,
     press: (name, role = 'button') => findByRole(role, name).click(),
     fillField: (label, text) => page.getByLabel(label, { exact: true }).last().fill(text),
-    waitForText: (text) => page.getByText(text).filter({ visible: true }).last().waitFor(),
+    waitForText: (text) => findByText(text).waitFor(),
+    /** `block` is that of `scrollIntoView`: start, center or end. */
+    scrollToText: (text, block) =>
+      findByText(text).evaluate((element, options) => element.scrollIntoView(options), { block }),
     setPhoneState: (changes) =>
       page.evaluate((state) => globalThis.ferrulePreview.phone.setState(state), changes),
     /** Calls a control of the simulated device, such as setMode or setFault. */
@@ -58,6 +74,9 @@ export async function openPreview(
       ),
     loadSampleRecords: () => page.evaluate(() => globalThis.ferrulePreview.loadSampleRecords()),
     restartApp: () => page.evaluate(() => globalThis.ferrulePreview.restartApp()),
+    /** Restarts the app with each key of `replacements` replaced by its value in every record. */
+    replaceStoredText: (replacements) =>
+      page.evaluate(replaceStoredText, Object.entries(replacements)),
     close: () => context.close(),
   };
 }

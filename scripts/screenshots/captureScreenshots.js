@@ -1,4 +1,5 @@
 // Usage: npm run screenshots -- [--only <part of a scenario name>] [--variant <name>] [--url <dev server>]
+// `--only` and `--variant` can be repeated.
 import { parseArgs } from 'node:util';
 import { launchChromium } from '../browser/launchChromium';
 import { openPreview } from '../browser/openPreview';
@@ -19,7 +20,7 @@ const VARIANTS = {
 
 const { values: options } = parseArgs({
   options: {
-    only: { type: 'string', default: '' },
+    only: { type: 'string', multiple: true, default: [''] },
     variant: { type: 'string', multiple: true },
     url: { type: 'string' },
   },
@@ -58,7 +59,7 @@ async function runScenario(scenarioName, variantName) {
 }
 
 const scenarioNames = Object.keys(SCENARIOS).filter((name) =>
-  name.toLowerCase().includes(options.only.toLowerCase()),
+  options.only.some((part) => name.toLowerCase().includes(part.toLowerCase())),
 );
 for (const scenarioName of scenarioNames) {
   await Promise.all(

@@ -67,6 +67,22 @@ export async function captureAddByIp({ t, press, fillField, waitForText, capture
   await capture('address-discard');
 }
 
+export async function captureKnownScan({
+  t,
+  press,
+  waitForText,
+  scrollToText,
+  loadSampleRecords,
+  capture,
+}) {
+  await loadSampleRecords();
+  await press(t('devices:scanShort'));
+  await waitForText(t('devices:scan.sections.unsupported'));
+  await capture('scan-saved');
+  await scrollToText(t('devices:scan.footnote'), 'end');
+  await capture('scan-not-supported');
+}
+
 export async function captureDeviceList({ page, t, press, loadSampleRecords, capture }) {
   await loadSampleRecords();
   await page.getByText('Roof chillers').waitFor();

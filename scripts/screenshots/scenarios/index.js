@@ -5,6 +5,7 @@ import * as events from './events';
 import * as points from './points';
 import * as report from './report';
 import * as schedule from './schedule';
+import * as shell from './shell';
 import * as wifi from './wifi';
 
 /** Each scenario takes the driver of openPreview plus `capture(name)`, from a fresh install. */
@@ -12,6 +13,7 @@ export const SCENARIOS = {
   ...devices,
   ...points,
   ...report,
+  ...shell,
   ...dashboard,
   ...wifi,
   ...schedule,

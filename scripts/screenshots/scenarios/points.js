@@ -1,16 +1,11 @@
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
+import { forceOn, openModule } from '../steps';
 
 const { airHandler, chillers } = SAMPLE_SERIALS;
 
-async function openAirHandler({ t, press, waitForText, loadSampleRecords }) {
-  await loadSampleRecords();
-  await press('AHU 1 panel');
-  await waitForText(t('connection:states.connected'));
-}
-
 export async function capturePointInputs(driver) {
   const { page, t, press, fillField, capture } = driver;
-  await openAirHandler(driver);
+  await openModule(driver, 'AHU 1 panel');
   await capture('points-list');
   await press(t('connection:menu.open'));
   await capture('session-menu');
@@ -36,7 +31,7 @@ export async function capturePointInputs(driver) {
 
 export async function capturePointForces(driver) {
   const { page, t, press, fillField, waitForText, controlDevice, capture } = driver;
-  await openAirHandler(driver);
+  await openModule(driver, 'AHU 1 panel');
   await press('Heating valve');
   await fillField(t('forcing:value'), '120');
   await press(t('forcing:force'));
@@ -121,4 +116,38 @@ export async function captureSessionLimit({ t, press, waitForText, loadSampleRec
   await press(SAMPLE_SERIALS.inputModule);
   await waitForText(t('connection:limit.title', { count: 4 }));
   await capture('session-limit');
+}
+
+export async function capturePointLongNames(driver) {
+  const { t, press, fillField, waitForText, scrollToText, capture } = driver;
+  const deviceName = 'Air handling unit, west wing, 2nd floor.';
+  const pumpLabel = 'Secondary heating loop pump no 2';
+  const valveLabel = 'WW_AHU01_PREHEAT_VALVE_POSITION1';
+  await driver.loadSampleRecords();
+  await driver.replaceStoredText({
+    'AHU 1 panel': deviceName,
+    'Heating pump': pumpLabel,
+    'Heating valve': valveLabel,
+    '"unit":"%","coefA":0.1,': '"unit":"m³/h·bar","coefA":123.456,',
+  });
+  await press(deviceName);
+  await waitForText(`· ${t('connection:states.connected')}`);
+  for (const label of ['DO 1', pumpLabel, 'DO 3', 'DO 4']) await forceOn(driver, label);
+  await press(valveLabel);
+  await fillField(t('forcing:value'), '100000');
+  await press(t('forcing:force'));
+  await capture('long-force-confirmation');
+  await press(t('forcing:force'));
+  await capture('long-point');
+  await press(t('back'));
+  await scrollToText(valveLabel, 'end');
+  await capture('long-points');
+  await press(t('points:report'));
+  await scrollToText(t('points:channel', { channel: 9 }), 'center');
+  await capture('long-report');
+  await press(t('back'));
+  await press(t('back'));
+  await capture('long-leave-prompt');
+  await press(t('forcing:prompt.keep', { count: 5 }));
+  await capture('long-devices');
 }

@@ -1,31 +1,18 @@
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
+import { forceOn, openModule } from '../steps';
 
 const { airHandler } = SAMPLE_SERIALS;
 
-async function openModule({ t, press, waitForText, loadSampleRecords }, deviceName) {
-  await loadSampleRecords();
-  await press(deviceName);
-  await waitForText(`· ${t('connection:states.connected')}`);
-}
-
-function scrollToText({ page }, text, block) {
-  return page
-    .getByText(text)
-    .filter({ visible: true })
-    .last()
-    .evaluate((element, options) => element.scrollIntoView(options), { block });
-}
-
 export async function captureReportExport(driver) {
-  const { t, press, fillField, waitForText, setPhoneState, capture } = driver;
+  const { t, press, fillField, waitForText, scrollToText, setPhoneState, capture } = driver;
   await openModule(driver, 'AHU 1 panel');
   await press(t('points:report'));
   await fillField(t('report:fields.site'), 'Riverside Library');
   await fillField(t('report:fields.initials'), 'JM');
   await fillField(t('report:fields.notes'), 'Duct pressure sensor to be replaced.');
-  await scrollToText(driver, t('report:readings.live'), 'end');
+  await scrollToText(t('report:readings.live'), 'end');
   await capture('report-form');
-  await scrollToText(driver, t('report:rowCount', { count: 10 }), 'start');
+  await scrollToText(t('report:rowCount', { count: 10 }), 'start');
   await capture('report-preview');
 
   await press('CSV', 'radio');
@@ -55,12 +42,7 @@ export async function captureReportWarnings(driver) {
   await controlDevice(airHandler, 'setForce', 15, 600);
   await controlDevice(airHandler, 'setFault', 14, 'shortCircuit');
   await openModule(driver, 'AHU 1 panel');
-  await press('Heating pump');
-  await press(t('forcing:forceOn'));
-  await waitForText(t('forcing:confirm.duration'));
-  await press(t('forcing:force'));
-  await waitForText(t('forcing:explanation.timed', { minutes: 15 }));
-  await press(t('back'));
+  await forceOn(driver, 'Heating pump');
   await press(t('points:report'));
   await capture('report-warnings');
   await press(t('report:export'));
@@ -85,7 +67,7 @@ export async function captureEmptyReport(driver) {
 }
 
 export async function captureSettings(driver) {
-  const { t, press, fillField, waitForText, capture } = driver;
+  const { t, press, fillField, waitForText, scrollToText, capture } = driver;
   await press(t('tabs.Settings'), 'tab');
   await capture('settings');
   await press(t('settings:initials.label'));
@@ -95,8 +77,8 @@ export async function captureSettings(driver) {
   await capture('settings-initials-invalid');
   await fillField(t('settings:initials.label'), 'JM');
   await press(t('save'));
-  await scrollToText(driver, t('settings:exportFormat.title'), 'center');
+  await scrollToText(t('settings:exportFormat.title'), 'center');
   await capture('settings-reports');
-  await scrollToText(driver, t('settings:about.nobody.title'), 'start');
+  await scrollToText(t('settings:about.nobody.title'), 'start');
   await capture('settings-about');
 }

@@ -1,0 +1,29 @@
+import { openModule } from '../steps';
+
+export async function captureShellFailures(driver) {
+  const { page, t, press, waitForText, consoleProblems, capture } = driver;
+  await openModule(driver, 'AHU 1 panel');
+  await page.evaluate(() => {
+    globalThis.ferrulePreview.services.useKeepAwake = () => {
+      throw new Error('Simulated render failure');
+    };
+  });
+  const problemCount = consoleProblems.length;
+  await press('Door switch');
+  await waitForText(t('restart.crashTitle'));
+  await capture('shell-crash');
+  // React logs the simulated failure.
+  consoleProblems.splice(problemCount);
+
+  await driver.replaceStoredText({ '"name":"Main meter"': 'not JSON' });
+  await waitForText(t('devices:storage.title'));
+  await capture('devices-storage-problem');
+
+  await page.evaluate(() => {
+    globalThis.ferrulePreview.services.storage.getAllKeys = () =>
+      Promise.reject(new Error('Simulated storage failure'));
+  });
+  await driver.restartApp();
+  await waitForText(t('restart.startupTitle'));
+  await capture('shell-startup-failure');
+}
