@@ -61,7 +61,13 @@ export function DevicesScreen({ navigation }) {
       footer={
         <>
           <Button fill label={t('scanShort')} {...scanAction} />
-          <Button fill variant="outlined" label={t('addByIpShort')} {...addAction} />
+          <Button
+            fill
+            variant="outlined"
+            label={t('addByIpShort')}
+            aria-label={t('addByIp')}
+            {...addAction}
+          />
         </>
       }
     >
