@@ -8,5 +8,4 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: './favicon.png' },
 };

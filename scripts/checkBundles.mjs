@@ -1,5 +1,5 @@
 // Exports the Android and iOS production bundles, and fails when one is too large or contains a
-// module of dev/ or tests/.
+// module of dev/ or tests/. As in a release build, debug tables go to a source map.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';

@@ -1,7 +1,11 @@
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { SAMPLE_LABELS } from '@dev/samples/sampleLabels';
+import { BrowserPdfView } from './BrowserPdfView';
 import { LabelImage } from './LabelImage';
-import { PreviewPdfView } from './PreviewPdfView';
+import { PhonePdfView } from './PhonePdfView';
+
+const PreviewPdfView = Platform.OS === 'web' ? BrowserPdfView : PhonePdfView;
 
 /** Returns `services` with a camera view and a PDF view that draw, unlike those of the tests. */
 export function addPreviewViews({ services, cameraStore }) {

@@ -3,7 +3,6 @@ import { Asset } from 'expo-asset';
 import { Linking, Platform } from 'react-native';
 import { createOnShouldStartLoadWithRequest } from 'react-native-webview/lib/WebViewShared';
 import { files } from '@services/native/files';
-// eslint-disable-next-line import/no-unresolved -- Jest adds the .ios or .android suffix.
 import { PdfView } from '@services/native/PdfView';
 
 const PATH = 'documents/guide.pdf';

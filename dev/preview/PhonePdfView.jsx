@@ -1,12 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 import { useEffect, useState } from 'react';
-// eslint-disable-next-line import/no-unresolved -- Metro adds the .ios or .android suffix.
 import { PdfView } from '@services/native/PdfView';
 
 const COPY_PATH = 'preview-document.pdf';
 
 /** In a development build: the phone's real PDF view, on a copy of the simulated file. */
-export function PreviewPdfView({ services, path, onLoad, onError }) {
+export function PhonePdfView({ services, path, onLoad, onError }) {
   const [isCopied, setIsCopied] = useState(false);
 
   useEffect(() => {

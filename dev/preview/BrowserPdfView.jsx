@@ -8,7 +8,7 @@ const BRIDGE_SCRIPT =
   '<script>window.ReactNativeWebView = { postMessage: (text) => parent.postMessage(text) };</script>';
 
 /** In a browser: Android's pdf.js page in an iframe. */
-export function PreviewPdfView({ services: { fileReader }, path, onLoad, onError }) {
+export function BrowserPdfView({ services: { fileReader }, path, onLoad, onError }) {
   const frameRef = useRef(null);
   const [html, setHtml] = useState();
 

@@ -1,7 +1,7 @@
 import { files } from './files';
 import { LocalWebView } from './LocalWebView';
 
-/** WebKit shows a local PDF by itself, with pinch zoom. */
+/** iOS: WebKit shows a local PDF by itself, with pinch zoom. Android has its own file. */
 export function PdfView({ path, onLoad, onError }) {
   const uri = files.getUri(path);
   return (
