@@ -23,6 +23,10 @@ export function countWifiBars(rssi) {
   return 1 + [-75, -67, -55].filter((threshold) => rssi >= threshold).length;
 }
 
+export function hasJoined({ state, ip }) {
+  return state === 'joined' && ip !== null;
+}
+
 /**
  * Returns the outcome of the join of `ssid` from a `status` requested `elapsedMs` after the
  * controller accepted it: `{ phase: 'joined', ip }`, `{ phase: 'failed', reason }`, or null while
@@ -30,7 +34,7 @@ export function countWifiBars(rssi) {
  */
 export function getJoinOutcome(status, ssid, elapsedMs) {
   if (status.ssid === ssid) {
-    if (status.state === 'joined' && status.ip !== null) return { phase: 'joined', ip: status.ip };
+    if (hasJoined(status)) return { phase: 'joined', ip: status.ip };
     if (status.state === 'failed')
       return { phase: 'failed', reason: status.failureReason ?? 'other' };
   }

@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
 import { useRuntime } from '@context/RuntimeContext';
 import { JOIN_TIMEOUT_MS } from '@domain/wifi';
-import { checkWifiJoin, scanWifi, sendWifiSettings } from '@operations/setUpWifi';
+import { followWifiJoin, saveWifiAddress, scanWifi, sendWifiSettings } from '@operations/setUpWifi';
 import { usePolling, useSessionState } from './useDeviceSession';
 import { useNow } from './useNow';
 
 const SCAN_INTERVAL_MS = 10_000;
-const JOIN_INTERVAL_MS = 1_000;
+const TICK_INTERVAL_MS = 1_000;
 const IDLE_JOIN = { phase: 'idle' };
 
 /** The latest result of scanWifi; null until the first one. */
@@ -32,28 +32,35 @@ export function useWifiJoin(deviceId) {
   const runtime = useRuntime();
   const [join, setJoin] = useState(IDLE_JOIN);
   const isConnected = useSessionState(deviceId, ({ state }) => state === 'connected');
-  const now = useNow(JOIN_INTERVAL_MS);
-
-  const checkJoin = useCallback(async () => {
-    if (join.phase !== 'joining') return;
-    const outcome = await checkWifiJoin(runtime, deviceId, join);
-    if (outcome) setJoin((current) => (current === join ? { ...join, ...outcome } : current));
-  }, [runtime, deviceId, join]);
-  usePolling(deviceId, checkJoin, JOIN_INTERVAL_MS);
+  const now = useNow(TICK_INTERVAL_MS);
 
   async function startJoin(settings) {
     setJoin({ phase: 'sending', ssid: settings.ssid });
     try {
-      setJoin({ phase: 'joining', ...(await sendWifiSettings(runtime, deviceId, settings)) });
+      const sentJoin = {
+        phase: 'joining',
+        ...(await sendWifiSettings(runtime, deviceId, settings)),
+      };
+      setJoin(sentJoin);
+      followWifiJoin(runtime, deviceId, sentJoin, (outcome) =>
+        setJoin((current) => (current === sentJoin ? { ...sentJoin, ...outcome } : current)),
+      );
     } catch (error) {
       setJoin({ phase: 'notSent', error });
     }
+  }
+
+  /** Accepts a join that the controller completed earlier, as its Wi-Fi status reports it. */
+  async function adoptJoin({ ssid, ip }) {
+    await saveWifiAddress(runtime, deviceId, ip);
+    setJoin({ phase: 'joined', ssid, ip });
   }
 
   const isOverdue = join.phase === 'joining' && now - join.acceptedAt >= JOIN_TIMEOUT_MS;
   return {
     join: isOverdue && !isConnected ? { ...join, phase: 'unknown' } : join,
     startJoin,
+    adoptJoin,
     resetJoin: () => setJoin(IDLE_JOIN),
   };
 }

@@ -42,6 +42,21 @@ export async function captureWifiSetup(driver) {
   await controlDevice(SAMPLE_SERIALS.boilerRoom, 'setMode', 'normal');
   await waitForText(t('wifi:success.address'));
   await capture('wifi-joined');
-  await press(t('wifi:success.continueOverIp'));
+  await press(t('wifi:continueOverIp'));
   await waitForText(`192.168.1.86 · ${t('connection:states.connected')}`);
+}
+
+export async function captureWifiNewController({ t, press, waitForText, capture }) {
+  await press(t('devices:scanBluetooth'));
+  await press(new RegExp(SAMPLE_SERIALS.newController));
+  await waitForText(t('wifi:setupHint'));
+  await capture('wifi-new-controller');
+  await press(t('connection:setUpWifi'));
+  await press('Visitors');
+  await press(t('wifi:send'));
+  await press(t('wifi:success.stayOnBluetooth'));
+  await press(t('connection:menu.open'));
+  await press(t('connection:menu.wifiSetup'));
+  await waitForText(t('wifi:list.current'));
+  await capture('wifi-current-network');
 }

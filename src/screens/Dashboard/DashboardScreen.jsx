@@ -8,6 +8,7 @@ import { useSameNetworkProblem } from '@hooks/useSameNetworkProblem';
 import { useDashboardRefresh, useWidgets } from '@hooks/useWidgets';
 import { ConnectionBanner } from '@screens/Session/ConnectionBanner';
 import { SessionToolbar } from '@screens/Session/SessionToolbar';
+import { WifiSetupBanner } from '@screens/Wifi/WifiSetupBanner';
 import { DashboardIllustration } from './DashboardIllustration';
 import { WidgetGrid } from './WidgetGrid';
 import { WidgetOrderList } from './WidgetOrderList';
@@ -66,6 +67,7 @@ export function DashboardScreen({ navigation, route }) {
   return (
     <Screen toolbar={toolbar}>
       <ConnectionBanner deviceId={deviceId} />
+      {isConnected ? <WifiSetupBanner deviceId={deviceId} /> : null}
       {widgets === undefined ? <EmptyState busy title={t('common:loading')} /> : null}
       {widgets?.length === 0 ? (
         <EmptyState

@@ -19,7 +19,7 @@ export function JoinSuccess({ deviceId, join: { ssid, ip }, toolbar }) {
   async function continueOverIp() {
     await switchTo('ip');
     const hasSwitched = devices.get(deviceId).transport === 'ip';
-    if (hasSwitched) navigation.popTo('Controller', { deviceId, screen: 'Dashboard' });
+    if (hasSwitched) navigation.popTo('Controller', { deviceId });
   }
 
   return (
@@ -29,7 +29,7 @@ export function JoinSuccess({ deviceId, join: { ssid, ip }, toolbar }) {
         <Stack fill gap="xs">
           <Button
             icon="lan-connect"
-            label={t('success.continueOverIp')}
+            label={t('continueOverIp')}
             loading={isSwitching}
             onPress={continueOverIp}
           />

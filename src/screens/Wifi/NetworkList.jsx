@@ -3,10 +3,11 @@ import { Spinner } from '@components/atoms/Spinner';
 import { ListGroup } from '@components/molecules/ListGroup';
 import { ListRow } from '@components/molecules/ListRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
+import { hasJoined } from '@domain/wifi';
 import { useWifiScan } from '@hooks/useWifiSetup';
 import { NetworkRow } from './NetworkRow';
 
-export function NetworkList({ deviceId, isConnected, onSelect, onSelectHidden }) {
+export function NetworkList({ deviceId, isConnected, onSelect, onSelectCurrent, onSelectHidden }) {
   const { t } = useTranslation('wifi');
   const scan = useWifiScan(deviceId);
 
@@ -34,7 +35,7 @@ export function NetworkList({ deviceId, isConnected, onSelect, onSelectHidden })
 
   return (
     <>
-      {scan?.status.state === 'joined' ? (
+      {scan && hasJoined(scan.status) ? (
         <>
           <SectionHeader title={t('list.current')} />
           <ListGroup>
@@ -42,7 +43,8 @@ export function NetworkList({ deviceId, isConnected, onSelect, onSelectHidden })
               icon="wifi-check"
               tone="success"
               title={scan.status.ssid}
-              description={scan.status.ip}
+              description={`${scan.status.ip} · ${t('continueOverIp')}`}
+              onPress={() => onSelectCurrent(scan.status)}
             />
           </ListGroup>
         </>

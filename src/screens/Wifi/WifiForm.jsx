@@ -27,7 +27,7 @@ function FormToggle({ form, name, values }) {
 export function WifiForm({ form, onChangeNetwork }) {
   const { t } = useTranslation('wifi');
   const styles = useStyles();
-  const { ssid, isHidden, security, mode } = form.values;
+  const { ssid, isHidden, security, password, mode } = form.values;
 
   const passwordField = (
     <FormField
@@ -37,6 +37,7 @@ export function WifiForm({ form, onChangeNetwork }) {
       label={t('fields.password')}
       hint={t('fields.passwordHint')}
       autoComplete="off"
+      autoFocus={!isHidden && password === ''}
     />
   );
 
@@ -55,6 +56,7 @@ export function WifiForm({ form, onChangeNetwork }) {
             label={t('fields.ssid')}
             hint={t(hasOuterSpace(ssid) ? 'outerSpace' : 'fields.ssidHint')}
             autoComplete="off"
+            autoFocus={ssid === ''}
             smartInsertDelete={false}
           />
           <FormToggle form={form} name="security" values={['wpa', 'open']} />

@@ -30,7 +30,7 @@ export function WifiSetupScreen({ navigation, route }) {
   const { t } = useTranslation('wifi');
   const device = useDevice(deviceId);
   const isConnected = useSessionState(deviceId, ({ state }) => state === 'connected');
-  const { join, startJoin, resetJoin } = useWifiJoin(deviceId);
+  const { join, startJoin, adoptJoin, resetJoin } = useWifiJoin(deviceId);
   const [isFormOpen, setIsFormOpen] = useState(false);
 
   const form = useFormik({
@@ -106,6 +106,7 @@ export function WifiSetupScreen({ navigation, route }) {
         deviceId={deviceId}
         isConnected={isConnected}
         onSelect={({ ssid, security }) => openForm({ ssid, security, isHidden: false })}
+        onSelectCurrent={adoptJoin}
         onSelectHidden={openHiddenForm}
       />
     </Screen>

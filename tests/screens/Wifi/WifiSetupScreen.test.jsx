@@ -5,6 +5,7 @@ import { createSimulatedDevice } from '@dev/simulator/createSimulatedDevice';
 import { createSite } from '@dev/simulator/createSite';
 import { SAMPLE_WIFI_NETWORKS } from '@dev/simulator/sampleRecords';
 import { createRepositories } from '@repositories/createRepositories';
+import { countRequests } from '@tests/services/deviceLink/linkHarness';
 import {
   advanceTime,
   fillField,
@@ -19,7 +20,7 @@ const JOIN_MS = 6_000;
 const PASSWORD = 'boiler-house';
 
 /** `deviceOptions` are those of createSimulatedDevice; with `ip`, the session starts on IP. */
-async function openWifiSetup(deviceOptions) {
+async function openController(deviceOptions) {
   const controller = createSimulatedDevice({
     model: 'FC-100',
     serial: '00C41F20',
@@ -34,10 +35,15 @@ async function openWifiSetup(deviceOptions) {
   });
   await launchApp(environment);
   await openDevice('Plant');
-  await press('Session menu');
-  await press('Wi-Fi setup');
   const loadStoredDevice = () => createRepositories(services).devices.load(deviceId);
   return { ...environment, controller, loadStoredDevice };
+}
+
+async function openWifiSetup(deviceOptions) {
+  const environment = await openController(deviceOptions);
+  await press('Session menu');
+  await press('Wi-Fi setup');
+  return environment;
 }
 
 /** Returns once the controller has accepted the settings. */
@@ -261,4 +267,57 @@ test('leaving with a typed password asks first', async () => {
   await press('Back');
 
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+test('leaving during a join still stores the address', async () => {
+  const { loadStoredDevice } = await openWifiSetup();
+  await press(/Visitors/);
+  await pressSend();
+
+  await press('Back');
+  await advanceTime(JOIN_MS);
+
+  expect(await loadStoredDevice()).toMatchObject({ ip: DHCP_IP });
+});
+
+test('the status is no longer read once the join has an outcome', async () => {
+  const { controller } = await openWifiSetup();
+  await joinNetwork();
+  const requestCount = countRequests(controller, 'getWifiStatus');
+
+  await advanceTime(5_000);
+
+  expect(countRequests(controller, 'getWifiStatus')).toBe(requestCount);
+});
+
+test('the current network leads to an address that the phone has not stored', async () => {
+  await openWifiSetup({ joinDurationMs: 60_000 });
+  await sendSettings();
+  await advanceTime(61_000);
+  await press('Change');
+
+  await press(new RegExp(DHCP_IP));
+  await press('Continue over IP');
+
+  expect(await screen.findByText(`FC-100 · ${DHCP_IP} · Connected`)).toBeOnTheScreen();
+});
+
+describe('the dashboard', () => {
+  test('of a controller without an address leads to Wi-Fi setup', async () => {
+    await openController();
+
+    await press('Set up Wi-Fi');
+
+    expect(await screen.findByText('Plant-Room')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['with an address', { ip: '192.168.1.50' }],
+    ['without Wi-Fi', { model: 'FC-200' }],
+  ])('of a controller %s does not offer Wi-Fi setup', async (description, deviceOptions) => {
+    await openController(deviceOptions);
+
+    expect(screen.getByText('No widgets yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Set up Wi-Fi')).not.toBeOnTheScreen();
+  });
 });
