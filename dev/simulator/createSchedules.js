@@ -73,6 +73,7 @@ export function createSchedules({ schedules = [{ name: 'Heating' }] }) {
     methods: { readSchedule: () => ({ channels: [...channels.values()] }), writeSchedule },
     controls: {
       getSchedule,
+      removeSchedule: (channel) => channels.delete(channel),
       setSchedule(channel, content) {
         const stored = getSchedule(channel);
         storeChannel(channel, stored.name, { ...stored, ...content });

@@ -1,6 +1,7 @@
 // A stored channel is `{ channel, name, revision, slots, exceptions, draft }`: the controller's
 // last known content, and the user's unwritten `{ revision, slots, exceptions }` or null. The
-// draft's `revision` is the one that its edits are based on.
+// draft's `revision` is the one that its edits are based on. A channel that the controller no longer
+// has stays stored, with `isRemoved`, for as long as it has a draft.
 import { isSameContent, normalizeContent } from './scheduleContent';
 
 /** The content that the user sees and edits. */
@@ -10,6 +11,10 @@ export function getEditedContent(channel) {
 
 export function hasConflict({ draft, revision }) {
   return draft !== null && draft.revision !== revision;
+}
+
+export function findChannel(channels, channelNumber) {
+  return channels?.find(({ channel }) => channel === channelNumber);
 }
 
 /** A draft that equals the controller's content has nothing left to write. */
@@ -47,4 +52,18 @@ export function mergeChannel(storedChannel, { channel, name, revision, ...conten
   const isBaseUnchanged = !hasConflict(storedChannel) && isSameContent(storedChannel, readChannel);
   const { draft } = storedChannel;
   return setDraft(readChannel, isBaseUnchanged ? { ...draft, revision } : draft);
+}
+
+/**
+ * Returns the channels to store after a read of all `readChannels`. A removed channel with a draft
+ * comes first, so that the screen opens on its notice.
+ */
+export function mergeChannels(storedChannels, readChannels) {
+  const removedChannels = storedChannels
+    .filter(({ channel, draft }) => draft && !findChannel(readChannels, channel))
+    .map((storedChannel) => ({ ...storedChannel, isRemoved: true }));
+  const mergedChannels = readChannels.map((readChannel) =>
+    mergeChannel(findChannel(storedChannels, readChannel.channel), readChannel),
+  );
+  return [...removedChannels, ...mergedChannels];
 }

@@ -1,4 +1,10 @@
-import { confirmWrite, discardDraft, editDraft, mergeChannel } from '@domain/scheduleDraft';
+import {
+  confirmWrite,
+  discardDraft,
+  editDraft,
+  findChannel,
+  mergeChannels,
+} from '@domain/scheduleDraft';
 import { createTable } from './createTable';
 import { hasShape, isArrayOfShape } from './recordShapes';
 
@@ -21,13 +27,11 @@ function isSchedule(channels) {
   );
 }
 
-function findChannel(channels, channelNumber) {
-  return channels?.find(({ channel }) => channel === channelNumber);
-}
-
 function changeChannel(channelNumber, getNextChannel) {
   return (channels) =>
-    channels.map((stored) => (stored.channel === channelNumber ? getNextChannel(stored) : stored));
+    channels
+      .map((stored) => (stored.channel === channelNumber ? getNextChannel(stored) : stored))
+      .filter(({ isRemoved, draft }) => !isRemoved || draft);
 }
 
 /** A controller's channels, as described in domain/scheduleDraft.js; null until the first read. */
@@ -40,9 +44,7 @@ export function createScheduleRepository(database) {
 
   function saveReadChannels(deviceId, readChannels) {
     return table.updateCache(deviceId, (storedChannels) => {
-      const channels = readChannels.map((readChannel) =>
-        mergeChannel(findChannel(storedChannels, readChannel.channel), readChannel),
-      );
+      const channels = mergeChannels(storedChannels ?? [], readChannels);
       const isUnchanged = JSON.stringify(channels) === JSON.stringify(storedChannels);
       return isUnchanged ? storedChannels : channels;
     });

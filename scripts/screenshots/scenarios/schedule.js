@@ -98,6 +98,17 @@ export async function captureScheduleWrite(driver) {
   await capture('schedule-refused');
 }
 
+export async function captureScheduleRemovedChannel(driver) {
+  const { t, press, waitForText, capture } = driver;
+  await openSchedule(driver);
+  await addSaturdaySlot(driver);
+  await controlBoilerRoom(driver, 'removeSchedule', 1);
+  await press(t('tabs.Events'), 'tab');
+  await press(t('tabs.Schedule'), 'tab');
+  await waitForText(t('schedule:removed.title'));
+  await capture('schedule-removed-channel');
+}
+
 export async function captureScheduleOffline(driver) {
   const { t, press, waitForText, setPhoneState, capture } = driver;
   await setPhoneState({ isWifiOn: false });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getISODay } from 'date-fns/getISODay';
 import { listExceptionEntries, listSlotEntries } from '@domain/scheduleChanges';
 import { addSlots, filterByWeekday, setExceptions } from '@domain/scheduleContent';
 import { getEditedContent } from '@domain/scheduleDraft';
@@ -15,11 +14,10 @@ import { useScheduleText } from './useScheduleText';
 import { WeekView } from './WeekView';
 
 /** `onEdit(editContent)` stores an edit in the draft. `today` is unknown before a read. */
-export function ChannelEditor({ channel, today, canEdit, onEdit }) {
+export function ChannelEditor({ channel, weekday, today, canEdit, onSelectWeekday, onEdit }) {
   const { t } = useTranslation();
   const { ask } = useDialogs();
   const { describeEditError } = useScheduleText();
-  const [weekday, setWeekday] = useState(() => getISODay(Date.now()));
   const [sheet, setSheet] = useState(null);
   const slotEntries = listSlotEntries(channel);
   const editor = {
@@ -43,7 +41,7 @@ export function ChannelEditor({ channel, today, canEdit, onEdit }) {
 
   return (
     <>
-      <WeekView entries={slotEntries} selectedWeekday={weekday} onSelect={setWeekday} />
+      <WeekView entries={slotEntries} selectedWeekday={weekday} onSelect={onSelectWeekday} />
       <DaySlots
         weekday={weekday}
         entries={filterByWeekday(slotEntries, weekday)}

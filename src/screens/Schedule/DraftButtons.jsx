@@ -6,6 +6,17 @@ import { hasConflict } from '@domain/scheduleDraft';
 
 export function DraftButtons({ channel, canWrite, isWriting, onDiscard, onWrite }) {
   const { t } = useTranslation('schedule');
+  if (channel.isRemoved) {
+    return (
+      <Button
+        fill
+        variant="outlined"
+        icon="undo-variant"
+        label={t('discard.action')}
+        onPress={onDiscard}
+      />
+    );
+  }
   const writeProps = hasConflict(channel)
     ? { icon: 'swap-horizontal', label: t('conflict.review') }
     : { icon: 'upload', label: t('write', { count: countChanges(channel) }) };

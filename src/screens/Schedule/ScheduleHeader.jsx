@@ -39,7 +39,15 @@ export function ScheduleHeader({ channels, channel, clock, isOnline, onSelectCha
       />
       {isOnline ? null : <StoredDataNote message={t('stale')} />}
       {isOnline && clock?.isMismatched ? <ClockWarning clock={clock} /> : null}
-      {hasConflict(channel) ? (
+      {channel.isRemoved ? (
+        <Banner
+          tone="warning"
+          icon="calendar-remove"
+          title={t('removed.title')}
+          message={t('removed.message')}
+        />
+      ) : null}
+      {hasConflict(channel) && !channel.isRemoved ? (
         <Banner tone="warning" icon="swap-horizontal" message={t('conflict.notice')} />
       ) : null}
       {otherDrafts.length > 0 ? (

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getISODay } from 'date-fns/getISODay';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { Screen } from '@components/organisms/Screen';
+import { findChannel } from '@domain/scheduleDraft';
 import { useSchedule } from '@hooks/useSchedule';
 import { ConnectionBanner } from '@screens/Session/ConnectionBanner';
 import { SessionToolbar } from '@screens/Session/SessionToolbar';
@@ -30,7 +32,8 @@ export function ScheduleScreen({ route }) {
   const { deviceId } = route.params;
   const { channels, clock, isOnline, isCurrent } = useSchedule(deviceId);
   const [channelNumber, setChannelNumber] = useState(null);
-  const channel = channels?.find((stored) => stored.channel === channelNumber) ?? channels?.[0];
+  const [weekday, setWeekday] = useState(() => getISODay(Date.now()));
+  const channel = findChannel(channels, channelNumber) ?? channels?.[0];
   const { editDraft, discardDraft, writeDraft, isWriting } = useDraftCommands(deviceId, channel);
 
   const footer = channel?.draft ? (
@@ -55,10 +58,14 @@ export function ScheduleScreen({ route }) {
             isOnline={isOnline}
             onSelectChannel={setChannelNumber}
           />
+          {/* The key closes an open sheet, whose edit must not go to another channel. */}
           <ChannelEditor
+            key={channel.channel}
             channel={channel}
+            weekday={weekday}
             today={clock?.today}
-            canEdit={isCurrent && !isWriting}
+            canEdit={isCurrent && !isWriting && !channel.isRemoved}
+            onSelectWeekday={setWeekday}
             onEdit={editDraft}
           />
         </>

@@ -27,7 +27,9 @@ export function useDraftCommands(deviceId, channel) {
     const isConfirmed = await askConfirmation({
       icon: 'undo-variant',
       title: t('discard.title', { count: countChanges(channel) }),
-      message: t('discard.message', { name: describeChannel(channel) }),
+      message: t(channel.isRemoved ? 'removed.discardMessage' : 'discard.message', {
+        name: describeChannel(channel),
+      }),
       confirmLabel: t('common:discard.confirm'),
       variant: 'danger',
     });
@@ -37,7 +39,7 @@ export function useDraftCommands(deviceId, channel) {
   /** Replaces only a revision that the user has seen, and asks again if there is a newer one. */
   async function writeStoredDraft() {
     const storedChannel = schedules.getChannel(deviceId, channel.channel);
-    if (!storedChannel?.draft) return;
+    if (!storedChannel?.draft || storedChannel.isRemoved) return;
     if (hasConflict(storedChannel)) {
       const choice = await askConflictChoice(storedChannel);
       if (choice === 'controller') await removeDraft();

@@ -125,6 +125,41 @@ describe('a conflict', () => {
   });
 });
 
+describe('a channel that the controller removes', () => {
+  const READ_INTERVAL_MS = 15_000;
+
+  async function removeChannel({ controller }) {
+    controller.removeSchedule(1);
+    await advanceTime(READ_INTERVAL_MS);
+  }
+
+  test('keeps its draft, with a notice and no way to write it', async () => {
+    await removeChannel(await renderDraft());
+
+    expect(screen.getByText('Channel no longer on the controller')).toBeOnTheScreen();
+    expect(screen.getByText('Not written')).toBeOnTheScreen();
+    expect(screen.queryByText(WRITE_LABEL)).not.toBeOnTheScreen();
+  });
+
+  test('disappears when its draft is discarded', async () => {
+    await removeChannel(await renderDraft());
+
+    await press('Discard changes');
+    await press('Discard');
+
+    expect(screen.queryByRole('radio', { name: 'Heating' })).not.toBeOnTheScreen();
+  });
+
+  test('closes its open sheet, so that the edit goes to no other channel', async () => {
+    const environment = await renderSchedule();
+    await press('Add slot');
+
+    await removeChannel(environment);
+
+    expect(screen.queryByText('Monday · New slot')).not.toBeOnTheScreen();
+  });
+});
+
 describe('without IP', () => {
   test('nothing can be edited before the first read', async () => {
     await renderSchedule({}, { phone: { isWifiOn: false } });
