@@ -12,6 +12,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Row } from '@components/atoms/Row';
 import { Stack } from '@components/atoms/Stack';
 import { WEEKDAYS } from '@domain/scheduleTime';
+import { capitalizeText } from '@i18n/capitalizeText';
 import { useFormatter } from '@i18n/useFormatter';
 import { spacing, TOUCH_TARGET } from '@themes/tokens';
 import { getCellWidth, PickerCell } from './PickerCell';
@@ -32,7 +33,7 @@ export function Calendar({ minDate, selectedDates, markedDates, onToggle }) {
   const hasWeekRows = useWindowDimensions().width >= MIN_WEEK_WIDTH;
   const [monthOffset, setMonthOffset] = useState(0);
   const month = addMonths(startOfMonth(parseISO(minDate)), monthOffset);
-  const monthTitle = formatDate(month, 'LLLL yyyy');
+  const monthTitle = capitalizeText(formatDate(month, 'LLLL yyyy'));
   const columnCount = hasWeekRows ? 7 : 6;
   const cellStyle = { width: getCellWidth(columnCount) };
   const leadingWeekdays = hasWeekRows ? WEEKDAYS.slice(0, getISODay(month) - 1) : [];

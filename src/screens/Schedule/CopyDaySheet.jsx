@@ -8,7 +8,7 @@ import { EditSheet } from './EditSheet';
 import { toggleItem } from './toggleItem';
 import { useScheduleText } from './useScheduleText';
 
-export function CopyDaySheet({ editor, weekday }) {
+export function CopyDaySheet({ editor, weekday, onClose }) {
   const { t } = useTranslation('schedule');
   const { describeSlots, describeWeekday } = useScheduleText();
   const [targetWeekdays, setTargetWeekdays] = useState([]);
@@ -22,6 +22,7 @@ export function CopyDaySheet({ editor, weekday }) {
       submitLabel={t('copy.submit')}
       isIncomplete={targetWeekdays.length === 0}
       getEdit={() => (content) => copyDay(content, weekday, targetWeekdays)}
+      onClose={onClose}
     >
       <ListGroup>
         {WEEKDAYS.filter((day) => day !== weekday).map((day) => (

@@ -16,11 +16,12 @@ import { useScheduleText } from './useScheduleText';
  * correction.
  */
 export function EditSheet({
-  editor: { canEdit, onEdit, onClose },
+  editor: { canEdit, onEdit },
   submitLabel,
   isIncomplete = false,
   getEdit,
   deleteEdit,
+  onClose,
   ...sheetProps
 }) {
   const { t } = useTranslation('schedule');

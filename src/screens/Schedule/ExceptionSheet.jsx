@@ -10,7 +10,7 @@ import { useScheduleText } from './useScheduleText';
 const MODES = ['off', 'on'];
 
 /** Edits `exception`, or adds one or more exception days when it is null. */
-export function ExceptionSheet({ editor, today, exception }) {
+export function ExceptionSheet({ editor, today, exception, onClose }) {
   const { t } = useTranslation('schedule');
   const { describeDate } = useScheduleText();
   const [dates, setDates] = useState(exception ? [exception.date] : []);
@@ -26,6 +26,7 @@ export function ExceptionSheet({ editor, today, exception }) {
       isIncomplete={dates.length === 0}
       getEdit={() => (content) => setExceptions(content, dates, mode)}
       deleteEdit={exception && ((content) => removeExceptions(content, dates))}
+      onClose={onClose}
     >
       <SegmentedToggle
         label={t('exception.mode')}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getISODay } from 'date-fns/getISODay';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { Screen } from '@components/organisms/Screen';
 import { findChannel } from '@domain/scheduleDraft';
@@ -32,7 +31,6 @@ export function ScheduleScreen({ route }) {
   const { deviceId } = route.params;
   const { channels, clock, isOnline, isCurrent } = useSchedule(deviceId);
   const [channelNumber, setChannelNumber] = useState(null);
-  const [weekday, setWeekday] = useState(() => getISODay(Date.now()));
   const channel = findChannel(channels, channelNumber) ?? channels?.[0];
   const { editDraft, discardDraft, writeDraft, isWriting } = useDraftCommands(deviceId, channel);
 
@@ -58,14 +56,10 @@ export function ScheduleScreen({ route }) {
             isOnline={isOnline}
             onSelectChannel={setChannelNumber}
           />
-          {/* The key closes an open sheet, whose edit must not go to another channel. */}
           <ChannelEditor
-            key={channel.channel}
             channel={channel}
-            weekday={weekday}
             today={clock?.today}
             canEdit={isCurrent && !isWriting && !channel.isRemoved}
-            onSelectWeekday={setWeekday}
             onEdit={editDraft}
           />
         </>

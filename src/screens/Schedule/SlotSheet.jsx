@@ -7,7 +7,7 @@ import { PeriodPicker } from './PeriodPicker';
 import { useScheduleText } from './useScheduleText';
 
 /** Edits `slot`, or adds a slot to `weekday` when `slot` is null. */
-export function SlotSheet({ editor, weekday, slot }) {
+export function SlotSheet({ editor, weekday, slot, onClose }) {
   const { t } = useTranslation('schedule');
   const { askConfirmation } = useDialogs();
   const { describeSlot, describeWeekday } = useScheduleText();
@@ -21,7 +21,7 @@ export function SlotSheet({ editor, weekday, slot }) {
       message: t('overnight.message', { slot: describeSlot(period) }),
       items: slots.map((part) => ({
         title: describeWeekday(part.weekday),
-        detail: describeSlot(part),
+        description: describeSlot(part),
       })),
       confirmLabel: t('overnight.confirm'),
     });
@@ -40,6 +40,7 @@ export function SlotSheet({ editor, weekday, slot }) {
       submitLabel={t(slot ? 'apply' : 'add')}
       getEdit={getEdit}
       deleteEdit={deleteEdit}
+      onClose={onClose}
     >
       <PeriodPicker period={period} onChange={setPeriod} />
     </EditSheet>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import { capitalizeText } from '@i18n/capitalizeText';
 import { describeError } from '@i18n/describeError';
 import { useFormatter } from '@i18n/useFormatter';
 
@@ -18,7 +19,7 @@ export function useScheduleText() {
   function describeDate(date, pattern = 'EEE d MMM yyyy') {
     // parseISO reads a date as local midnight; `new Date` reads it as UTC, which shifts the day.
     const localDate = parseISO(date);
-    return isValid(localDate) ? formatDate(localDate, pattern) : date;
+    return isValid(localDate) ? capitalizeText(formatDate(localDate, pattern)) : date;
   }
 
   function describeEditError(error) {
