@@ -1,3 +1,4 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
@@ -20,7 +21,10 @@ export function DashboardScreen({ navigation, route }) {
   const isConnected = useSessionState(deviceId, ({ state }) => state === 'connected');
   const networkProblem = useSameNetworkProblem(deviceId);
   const [isEditing, setIsEditing] = useState(false);
+  const isFocused = useIsFocused();
   useDashboardRefresh(deviceId);
+  // Back ends edit mode before it closes the controller.
+  usePreventRemove(isEditing && isFocused, () => setIsEditing(false));
 
   const isLocked = !isConnected || networkProblem !== null;
   const hasWidgets = widgets?.length > 0;
@@ -50,7 +54,13 @@ export function DashboardScreen({ navigation, route }) {
         toolbar={toolbar}
         footer={
           <>
-            <Button fill variant="outlined" {...addAction} />
+            <Button
+              fill
+              variant="outlined"
+              {...addAction}
+              label={t('add')}
+              aria-label={addAction.label}
+            />
             <Button fill icon="check" label={t('done')} onPress={() => setIsEditing(false)} />
           </>
         }

@@ -11,7 +11,8 @@ import { useStyles } from './WidgetCard.styles';
 import { WidgetValue } from './WidgetValue';
 
 const CHART_HEIGHT = 112;
-const MIN_LINE_SAMPLE_COUNT = 3;
+/** Until then, the line is a sliver at the right edge, clear of the note. */
+const MIN_LINE_SAMPLE_COUNT = 9;
 
 export function TrendBody({ widget, samples, endTime, status, text, unit, textColor, graphColor }) {
   const { t } = useTranslation('dashboard');

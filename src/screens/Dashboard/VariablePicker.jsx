@@ -43,6 +43,7 @@ export function VariablePicker({ deviceId, onSelect, onBack }) {
     if (variables) {
       return {
         icon: 'magnify',
+        tone: 'neutral',
         title: t('picker.noMatch.title'),
         message: t('picker.noMatch.message'),
         actions: [{ label: t('picker.showAll'), onPress: () => setQuery('') }],
@@ -82,6 +83,7 @@ export function VariablePicker({ deviceId, onSelect, onBack }) {
         data={matches}
         keyExtractor={({ ref }) => ref}
         renderItem={renderVariable}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}

@@ -169,6 +169,15 @@ describe('edit mode', () => {
     expect(screen.getByText('No widgets yet')).toBeOnTheScreen();
   });
 
+  test('Back ends it and stays on the dashboard', async () => {
+    await openDashboard();
+    await press('Edit dashboard');
+
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: 'Edit dashboard' })).toBeOnTheScreen();
+  });
+
   test('a cancelled removal keeps the widget', async () => {
     const { loadStoredWidgets } = await openDashboard();
     await press('Edit dashboard');
