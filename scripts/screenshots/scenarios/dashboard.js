@@ -1,7 +1,8 @@
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
-import { TREND_WINDOW_MS } from '@domain/widgetReadings';
+import { REFRESH_INTERVAL_MS, TREND_WINDOW_MS } from '@domain/widgetReadings';
 
 const SERIAL = SAMPLE_SERIALS.boilerRoom;
+const RESPONSE_MS = 300;
 
 async function openSampleDevice({ t, press, loadSampleRecords, waitForText }, name) {
   await loadSampleRecords();
@@ -9,16 +10,24 @@ async function openSampleDevice({ t, press, loadSampleRecords, waitForText }, na
   await waitForText(t('connection:states.connected'));
 }
 
+/** Runs the timers only while a refresh is in flight, and skips the animation frames after it. */
+async function runRefreshes({ clock }, durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += REFRESH_INTERVAL_MS) {
+    await clock.fastForward(REFRESH_INTERVAL_MS - RESPONSE_MS);
+    await clock.runFor(RESPONSE_MS);
+  }
+}
+
 export async function captureDashboardTrend(driver) {
   const { page, controlDevice, capture } = driver;
   await page.clock.install();
   await openSampleDevice(driver, 'Boiler room');
-  await page.clock.runFor(TREND_WINDOW_MS);
+  await runRefreshes(page, TREND_WINDOW_MS);
   await capture('dashboard');
   await controlDevice(SERIAL, 'setMode', 'unreachable');
-  await page.clock.runFor(60_000);
+  await runRefreshes(page, 60_000);
   await controlDevice(SERIAL, 'setMode', 'normal');
-  await page.clock.runFor(60_000);
+  await runRefreshes(page, 60_000);
   await capture('dashboard-gap');
 }
 
