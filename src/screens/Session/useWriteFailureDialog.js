@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '@hooks/useDialogs';
 
-/** Without a valid response, the device may or may not have executed the write. */
 const UNKNOWN_OUTCOME_CODES = ['timeout', 'unreachable', 'invalidResponse'];
+
+/** Without a valid response, the device may or may not have executed the write. */
+export function hasUnknownOutcome(error) {
+  return UNKNOWN_OUTCOME_CODES.includes(error.code);
+}
 
 /** Returns `showWriteFailure(error)`, which takes its texts from `writeFailure` in `namespace`. */
 export function useWriteFailureDialog(namespace) {
@@ -10,7 +14,7 @@ export function useWriteFailureDialog(namespace) {
   const { ask, showError } = useDialogs();
 
   return function showWriteFailure(error) {
-    if (!UNKNOWN_OUTCOME_CODES.includes(error.code)) {
+    if (!hasUnknownOutcome(error)) {
       return showError(t('writeFailure.refusedTitle'), error);
     }
     return ask({

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@components/molecules/Banner';
 import { describeError } from '@i18n/describeError';
-
-/** After these, the settings may have reached the controller although no response came back. */
-const UNCONFIRMED_CODES = ['timeout', 'unreachable', 'invalidResponse'];
+import { hasUnknownOutcome } from '@screens/Session/useWriteFailureDialog';
 
 /** Says why the last join did not succeed; renders nothing when there was none. */
 export function JoinProblemBanner({ join: { phase, error, reason, ssid } }) {
@@ -16,7 +14,7 @@ export function JoinProblemBanner({ join: { phase, error, reason, ssid } }) {
   function getBannerProps() {
     if (phase === 'failed') return describeProblem(reason);
     if (phase === 'unknown') return { tone: 'warning', ...describeProblem('unknown') };
-    if (UNCONFIRMED_CODES.includes(error.code)) return describeProblem('unconfirmed');
+    if (hasUnknownOutcome(error)) return describeProblem('unconfirmed');
     return { title: t('problems.notSent'), message: describeError(t, error) };
   }
 
