@@ -16,16 +16,16 @@ export function ProductOverview({ product }) {
         <ProductIllustration family={product.family} width={184} />
       </Stack>
       <AppText style={styles.summary}>{product.summary[i18n.language]}</AppText>
-      <Row wrap style={styles.figures}>
+      <Row wrap align="flex-start" style={styles.figures}>
         {Object.entries(product.keyFigures).map(([name, value]) => (
-          <Row key={name} accessible style={styles.figure}>
-            <AppText variant="value" color="primary" style={styles.figureValue}>
+          <Stack key={name} accessible style={styles.figure}>
+            <AppText variant="value" color="primary">
               {value}
             </AppText>
-            <AppText variant="caption" color="textSecondary" style={styles.figureLabel}>
+            <AppText variant="caption" color="textSecondary">
               {t(`keyFigures.${name}`)}
             </AppText>
-          </Row>
+          </Stack>
         ))}
       </Row>
     </ListGroup>

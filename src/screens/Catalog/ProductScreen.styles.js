@@ -5,7 +5,5 @@ export const useStyles = createUseStyles((colors) => ({
   illustration: { paddingVertical: spacing.xs, backgroundColor: colors.primaryContainer },
   summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   figures: { gap: 0, paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
-  figure: { width: '50%', paddingHorizontal: spacing.sm, paddingVertical: 6 },
-  figureValue: { minWidth: 24 },
-  figureLabel: { flex: 1 },
+  figure: { width: '50%', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 }));

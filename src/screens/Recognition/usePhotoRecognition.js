@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@context/RuntimeContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
-import { useDialogs } from '@hooks/useDialogs';
 import { recognizeProducts } from '@operations/recognizeProducts';
 
 const IDLE_STATE = { status: 'idle' };
@@ -14,19 +12,15 @@ const IDLE_STATE = { status: 'idle' };
  * of a photo, or to null on cancel.
  */
 export function usePhotoRecognition() {
-  const { t } = useTranslation('recognition');
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const { showToast } = useDialogs();
   const [state, setState] = useState(IDLE_STATE);
 
   function showProducts(products) {
     if (products.length !== 1) {
       setState({ status: products.length === 0 ? 'noMatch' : 'severalMatches', products });
     } else if (navigation.isFocused()) {
-      const { code } = products[0];
-      showToast(t('match', { code }));
-      navigation.replace('Product', { code });
+      navigation.replace('Product', { code: products[0].code });
     }
   }
 

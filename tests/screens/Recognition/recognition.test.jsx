@@ -118,3 +118,11 @@ test('a failed recognition is explained and keeps no photo', async () => {
   expect(queryHeading('The photo could not be read')).toBeOnTheScreen();
   expect(await environment.services.files.listPaths()).toEqual([]);
 });
+
+test('Back from a matched product returns to the catalog, not to the camera', async () => {
+  await readLabel(await renderCamera(), 'clean');
+
+  await press('Back');
+
+  expect(queryHeading('Catalog')).toBeOnTheScreen();
+});
