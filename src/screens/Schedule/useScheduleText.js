@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { capitalizeText } from '@i18n/capitalizeText';
 import { describeError } from '@i18n/describeError';
@@ -15,11 +14,9 @@ export function useScheduleText() {
   const describeWeekday = (weekday) => t(`weekdays.${weekday}`);
   const describeSlot = ({ start, end }) => `${start}\u00A0–\u00A0${end}`;
 
-  /** A date that does not exist, as a controller with an unset clock can report, is shown as is. */
   function describeDate(date, pattern = 'EEE d MMM yyyy') {
     // parseISO reads a date as local midnight; `new Date` reads it as UTC, which shifts the day.
-    const localDate = parseISO(date);
-    return isValid(localDate) ? capitalizeText(formatDate(localDate, pattern)) : date;
+    return capitalizeText(formatDate(parseISO(date), pattern));
   }
 
   function describeEditError(error) {
