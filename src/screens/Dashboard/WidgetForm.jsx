@@ -86,6 +86,7 @@ export function WidgetForm({ deviceId, widget, variable, onSaved, onBack }) {
 
   return (
     <Screen
+      stickyFooter
       toolbar={
         <Toolbar
           title={t(widget ? 'form.editTitle' : 'addWidget')}

@@ -92,7 +92,7 @@ export function WifiSetupScreen({ navigation, route }) {
   if (isFormOpen) {
     const sendButton = <SendButton form={form} disabled={!isConnected} />;
     return (
-      <Screen key="form" toolbar={toolbar} footer={sendButton}>
+      <Screen key="form" stickyFooter toolbar={toolbar} footer={sendButton}>
         <JoinProblemBanner join={join} />
         <ConnectionBanner deviceId={deviceId} />
         <WifiForm form={form} onChangeNetwork={() => setIsFormOpen(false)} />
