@@ -15,6 +15,8 @@ export async function capturePointInputs(driver) {
 
   await press('Duct pressure');
   await capture('point-fault');
+  await press(t('points:statuses.untested'), 'radio');
+  await capture('point-fault-untested');
   await press(t('points:sensorRange.open'));
   await page.getByRole('dialog').getByRole('textbox').first().fill('0');
   await page.getByRole('dialog').getByRole('textbox').last().fill('500');

@@ -5,7 +5,7 @@ import { useRuntime } from '@context/RuntimeContext';
 import { usePhoneStatus } from '@hooks/usePhoneStatus';
 import { describeError } from '@i18n/describeError';
 
-export function ConnectionTestFailure({ error }) {
+export function ConnectionTestFailure({ error, kind = 'controller' }) {
   const { t } = useTranslation('connection');
   const { systemSettings } = useRuntime().services;
   const isOnLocalNetwork = usePhoneStatus((phone) => phone.isOnLocalNetwork);
@@ -31,7 +31,7 @@ export function ConnectionTestFailure({ error }) {
     <Banner
       tone="warning"
       icon="wifi-off"
-      title={t('sameNetwork.title.controller')}
+      title={t(`sameNetwork.title.${kind}`)}
       message={sentences.filter(Boolean).join(' ')}
       actions={
         mayLackPermission

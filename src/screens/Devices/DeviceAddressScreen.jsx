@@ -75,7 +75,7 @@ export function DeviceAddressScreen({ navigation, route }) {
         />
       }
     >
-      {form.status ? <ConnectionTestFailure error={form.status} /> : null}
+      {form.status ? <ConnectionTestFailure error={form.status} kind={device?.kind} /> : null}
       <Card gap="md">
         <FormField
           form={form}

@@ -6,10 +6,11 @@ import { Card } from '@components/atoms/Card';
 import { IconTile } from '@components/atoms/IconTile';
 import { Row } from '@components/atoms/Row';
 import { Stack } from '@components/atoms/Stack';
-import { formatAddress, getDeviceIcon, TRANSPORT_ICONS } from '@domain/devices';
+import { getDeviceIcon, TRANSPORT_ICONS } from '@domain/devices';
 import { useSessionState } from '@hooks/useDeviceSession';
 import { useNow } from '@hooks/useNow';
 import { describeElapsedTime } from '@i18n/describeElapsedTime';
+import { describeEndpoint } from '@screens/Session/describeEndpoint';
 import { SESSION_STATE_STYLES, SessionBadge } from '@screens/Session/SessionBadge';
 import { useStyles } from './DevicesScreen.styles';
 
@@ -23,8 +24,6 @@ export function DeviceCard({ device, ...touchableProps }) {
     state: session.state,
     elapsedTime: describeElapsedTime(t, now - (session.lastSeenAt ?? device.lastSeenAt)),
   }));
-  const endpoint =
-    device.transport === 'ip' ? formatAddress(device) : t('connection:transports.ble');
 
   return (
     <Card padded={false} stripeColor={SESSION_STATE_STYLES[state].stripeColor}>
@@ -44,7 +43,7 @@ export function DeviceCard({ device, ...touchableProps }) {
             <Row gap="xs">
               <AppIcon name={TRANSPORT_ICONS[device.transport]} size={14} />
               <AppText variant="caption" color="textSecondary" style={styles.shrinkingText}>
-                {`${endpoint} · ${t('seen', { time: elapsedTime })}`}
+                {`${describeEndpoint(t, device)} · ${t('seen', { time: elapsedTime })}`}
               </AppText>
             </Row>
           </Stack>

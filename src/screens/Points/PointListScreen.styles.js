@@ -3,7 +3,7 @@ import { radius, spacing } from '@themes/tokens';
 
 export const useStyles = createUseStyles((colors) => ({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  pinnedBanner: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.sm },
+  pinnedBanner: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
   banner: { marginTop: spacing.md },
   sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   row: { minHeight: 66, paddingHorizontal: spacing.lg, paddingVertical: 10 },

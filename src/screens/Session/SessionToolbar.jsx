@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Toolbar } from '@components/organisms/Toolbar';
-import { formatAddress } from '@domain/devices';
 import { useSessionState } from '@hooks/useDeviceSession';
 import { useDevice } from '@hooks/useDevices';
+import { describeEndpoint } from './describeEndpoint';
 import { useSessionMenu } from './useSessionMenu';
 
 /** The toolbar of a device's main screens: its name, its state and the session menu. */
@@ -13,12 +13,11 @@ export function SessionToolbar({ deviceId, actions = [], children }) {
   const device = useDevice(deviceId);
   const state = useSessionState(deviceId, (session) => session.state);
   const openMenu = useSessionMenu(deviceId);
-  const endpoint = device.transport === 'ip' ? formatAddress(device) : t('transports.ble');
 
   return (
     <Toolbar
       title={device.name}
-      subtitle={[device.model, endpoint, t(`states.${state}`)].join(' · ')}
+      subtitle={[device.model, describeEndpoint(t, device), t(`states.${state}`)].join(' · ')}
       onBack={navigation.goBack}
       actions={[...actions, { icon: 'dots-vertical', label: t('menu.open'), onPress: openMenu }]}
     >

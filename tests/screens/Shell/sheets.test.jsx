@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
+import { openAirHandler } from '@tests/support/pointActions';
 import { advanceTime, fillField, press, renderApp } from '@tests/support/renderApp';
 
 async function openInitialsSheet() {
@@ -17,6 +18,18 @@ test('an open sheet hides the app from screen readers', async () => {
   await openInitialsSheet();
 
   expect(screen.queryByRole('tab', { name: 'Devices' })).toBeNull();
+});
+
+test('a question hides the sheet below it from screen readers', async () => {
+  await openAirHandler();
+  await press('Report');
+  await press('Export');
+  await press(/^Earlier reports/);
+
+  await press(/^Delete PDF/);
+
+  expect(screen.getByText('Delete this report?')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Share PDF/ })).toBeNull();
 });
 
 test('closing the sheet shows the app to screen readers again', async () => {
