@@ -43,7 +43,7 @@ export function NetworkList({ deviceId, isConnected, onSelect, onSelectCurrent, 
               icon="wifi-check"
               tone="success"
               title={scan.status.ssid}
-              description={`${scan.status.ip} · ${t('continueOverIp')}`}
+              description={`${scan.status.ip}\n${t('continueOverIp')}`}
               onPress={() => onSelectCurrent(scan.status)}
             />
           </ListGroup>
