@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { radius, spacing, TOUCH_TARGET } from '@themes/tokens';
 import { AppIcon } from './AppIcon';
@@ -15,6 +15,9 @@ const VARIANTS = {
   danger: { background: 'error', content: 'surface' },
   dangerOutlined: { background: 'surface', content: 'error', border: 'border' },
 };
+
+// With larger text, a button that shares its row needs the icon's width to keep each word whole.
+const MAX_FONT_SCALE_WITH_ICON = 1.15;
 
 function getDisabledColors({ background }) {
   return { background: background && 'neutralContainer', content: 'textSecondary' };
@@ -33,6 +36,8 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const hasRoomForIcon = !fill || fontScale <= MAX_FONT_SCALE_WITH_ICON;
   const { background, content, border } = disabled
     ? getDisabledColors(VARIANTS[variant])
     : VARIANTS[variant];
@@ -55,7 +60,7 @@ export function Button({
     >
       <Row justify="center">
         {loading ? <Spinner color={contentColor} /> : null}
-        {icon && !loading ? <AppIcon name={icon} color={contentColor} /> : null}
+        {icon && hasRoomForIcon && !loading ? <AppIcon name={icon} color={contentColor} /> : null}
         <AppText variant="button" color={contentColor} align="center" style={styles.label}>
           {label}
         </AppText>
