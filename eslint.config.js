@@ -83,13 +83,16 @@ module.exports = [
   prettierConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
-    rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+    rules: {
+      curly: ['error', 'multi-line'],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
   },
   {
     files: ['*.js', '{benchmarks,plugins,scripts,tests}/**', 'dev/*.js'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+  { files: ['tests/**', 'benchmarks/*.profile.jsx'], languageOptions: { globals: globals.jest } },
   {
     files: ['index.js', 'src/**/*.{js,jsx}'],
     plugins: { i18next },

@@ -25,8 +25,9 @@ async function createResponse(url, mode) {
     const details = { status: document ? 503 : 404 };
     throw new AppError('httpStatus', `status=${details.status} for url=${url}`, { details });
   }
-  if (mode === 'captivePortal')
+  if (mode === 'captivePortal') {
     return { body: new TextEncoder().encode(PORTAL_HTML), totalBytes: -1 };
+  }
 
   // Loaded on first use: pdf-lib would otherwise slow the start of every test.
   const { createSampleDocument } = require('@dev/samples/createSampleDocument');

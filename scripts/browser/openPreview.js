@@ -42,10 +42,11 @@ export async function openPreview(
       ['error', 'warning'].includes(message.type()) && !BROWSER_ONLY_MESSAGES.test(message.text());
     if (isProblem) consoleProblems.push(message.text());
   });
-  if (insets)
+  if (insets) {
     await (
       await context.newCDPSession(page)
     ).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
   await page.goto(`${url}?panel=off`, { timeout: LOAD_TIMEOUT_MS });
   await page.getByRole('tablist').waitFor({ timeout: LOAD_TIMEOUT_MS });
 

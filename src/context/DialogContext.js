@@ -6,21 +6,23 @@ export function createDialogQueue() {
   const store = createStore(() => ({ dialogs: [] }));
   let dialogCount = 0;
 
-  function ask(content) {
+  function askQuestion(content) {
     dialogCount += 1;
     const id = dialogCount;
     return new Promise((resolve) => {
-      function answer(value) {
+      function submitAnswer(value) {
         store.setState(({ dialogs }) => ({
           dialogs: dialogs.filter((dialog) => dialog.id !== id),
         }));
         resolve(value);
       }
-      store.setState(({ dialogs }) => ({ dialogs: [...dialogs, { ...content, id, answer }] }));
+      store.setState(({ dialogs }) => ({
+        dialogs: [...dialogs, { ...content, id, submitAnswer }],
+      }));
     });
   }
 
-  return { store, ask };
+  return { store, askQuestion };
 }
 
 export const DialogContext = createContext(null);

@@ -1,7 +1,7 @@
 // A stored log is `{ logId, cursor, events, hasDroppedEvents }`, with `events` newest first. An
 // event has the protocol's properties with times as timestamps, its own `logId` and `byteCount`.
 
-export const MAX_EVENT_COUNT = 2_000;
+const MAX_EVENT_COUNT = 2_000;
 /**
  * Android cannot read back a stored value over 2 MB. 2,000 events of the longest text fit in this
  * budget at up to 2 bytes per character; with wider characters, fewer events are kept.

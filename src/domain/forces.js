@@ -23,8 +23,9 @@ function calculateExpiry(seconds, now) {
 
 function isSameForce(first, second, toleranceMs) {
   if (first.rawValue !== second.rawValue) return false;
-  if (first.expiresAt === null || second.expiresAt === null)
+  if (first.expiresAt === null || second.expiresAt === null) {
     return first.expiresAt === second.expiresAt;
+  }
   return Math.abs(first.expiresAt - second.expiresAt) <= toleranceMs;
 }
 

@@ -17,6 +17,14 @@ export function parseDecimal(text) {
   return value === 0 ? 0 : value;
 }
 
+/**
+ * True for "2,000" or "2.500", which parseDecimal reads as decimals although the last zero
+ * suggests a thousands separator.
+ */
+export function hasAmbiguousSeparator(text) {
+  return /^[^\d.,]*[1-9]\d{0,2}[.,]\d\d0\s*$/.test(text);
+}
+
 /** Removes floating-point residue: 45.300000000000004 becomes 45.3. */
 export function roundResidue(value) {
   return Number(value.toPrecision(12));

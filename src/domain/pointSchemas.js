@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { parseDecimal } from './numbers';
 import { calculateCoefficients, convertToRawValue } from './scaling';
-import { createTextSchema, decimalSchema } from './validation';
+import { createTextSchema, decimalSchema, findDecimalError } from './validation';
 
 const MAX_LABEL_LENGTH = 32;
 const MAX_UNIT_LENGTH = 8;
@@ -13,7 +13,7 @@ function addNumberRule(schema, message, isValid) {
   return schema.test({
     message,
     test: (text = '', { parent }) =>
-      parseDecimal(text) === null || isValid(parseDecimal(text), parent),
+      findDecimalError(text) !== null || isValid(parseDecimal(text), parent),
   });
 }
 

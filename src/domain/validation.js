@@ -1,6 +1,6 @@
 import { string } from 'yup';
 import { parseIpv4, parsePort } from './ipv4';
-import { parseDecimal } from './numbers';
+import { hasAmbiguousSeparator, parseDecimal } from './numbers';
 
 // Building blocks of the form schemas. Messages are translation keys; see FormField.
 
@@ -18,4 +18,14 @@ function createParsedSchema(parseText, message) {
 
 export const ipv4Schema = createParsedSchema(parseIpv4, 'common:validation.ipAddress');
 export const portSchema = createParsedSchema(parsePort, 'common:validation.port');
-export const decimalSchema = createParsedSchema(parseDecimal, 'common:validation.decimal');
+
+/** The message for `text` in a number field, or null when it is valid. */
+export function findDecimalError(text = '') {
+  if (parseDecimal(text) === null) return 'common:validation.decimal';
+  return hasAmbiguousSeparator(text) ? 'common:validation.ambiguousNumber' : null;
+}
+
+export const decimalSchema = string().test('decimal', (text, { createError }) => {
+  const message = findDecimalError(text);
+  return message === null || createError({ message });
+});

@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { createRuleSchema } from './createRuleSchema';
 import { parseDecimal } from './numbers';
-import { createTextSchema } from './validation';
+import { createTextSchema, findDecimalError } from './validation';
 import { supportsRange } from './widgets';
 
 export const MAX_TITLE_LENGTH = 40;
@@ -16,9 +16,8 @@ function findLimitError(text, { type, min, max }) {
     if (type === 'gauge') return 'dashboard:validation.gaugeRange';
     return isBlank(min) && isBlank(max) ? null : 'dashboard:validation.bothLimits';
   }
-  const limit = parseDecimal(text);
-  if (limit === null) return 'common:validation.decimal';
-  return Math.abs(limit) > MAX_LIMIT_MAGNITUDE ? 'dashboard:validation.limitTooLarge' : null;
+  const isTooLarge = Math.abs(parseDecimal(text)) > MAX_LIMIT_MAGNITUDE;
+  return findDecimalError(text) ?? (isTooLarge ? 'dashboard:validation.limitTooLarge' : null);
 }
 
 function findOrderError({ type, min = '', max = '' }) {

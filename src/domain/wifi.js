@@ -35,8 +35,9 @@ export function hasJoined({ state, ip }) {
 export function getJoinOutcome(status, ssid, elapsedMs) {
   if (status.ssid === ssid) {
     if (hasJoined(status)) return { phase: 'joined', ip: status.ip };
-    if (status.state === 'failed')
+    if (status.state === 'failed') {
       return { phase: 'failed', reason: status.failureReason ?? 'other' };
+    }
   }
   return elapsedMs >= JOIN_TIMEOUT_MS ? { phase: 'failed', reason: 'timeout' } : null;
 }

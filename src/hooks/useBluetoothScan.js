@@ -22,7 +22,7 @@ function useBluetoothPermission(attemptCount) {
 
 /**
  * Scans while `isEnabled` and in the foreground. `resultStore` holds the scanner's `devices`.
- * Between `freeze` and `unfreeze` the result stays as it is, so that no row moves under a finger.
+ * Between `freezeResults` and `unfreezeResults` the result stays as it is, so that no row moves under a finger.
  */
 export function useBluetoothScan(isEnabled) {
   const { linkFactory } = useRuntime();
@@ -44,11 +44,11 @@ export function useBluetoothScan(isEnabled) {
     });
   }, [linkFactory, resultStore, shouldScan, attemptCount]);
 
-  function freeze() {
+  function freezeResults() {
     isFrozenRef.current = true;
   }
 
-  function unfreeze() {
+  function unfreezeResults() {
     isFrozenRef.current = false;
     resultStore.setState(latestResultRef.current);
   }
@@ -58,7 +58,7 @@ export function useBluetoothScan(isEnabled) {
     resultStore,
     attemptCount,
     retry: () => setAttemptCount(attemptCount + 1),
-    freeze,
-    unfreeze,
+    freezeResults,
+    unfreezeResults,
   };
 }

@@ -13,7 +13,7 @@ export function useDialogs() {
      * Shows a sheet with `icon`, `tone`, `title` and `message`, then `items` (ListRow props) and
      * `actions` (Button props). Resolves to the `value` of the pressed item or action, or null.
      */
-    const { ask } = queue;
+    const { askQuestion } = queue;
 
     /** Resolves to true when the user presses `confirmLabel`. */
     async function askConfirmation({ confirmLabel, variant = 'primary', ...content }) {
@@ -21,12 +21,12 @@ export function useDialogs() {
         { value: true, label: confirmLabel, variant },
         { value: false, label: t('cancel'), variant: 'outlined' },
       ];
-      return (await ask({ ...content, actions })) === true;
+      return (await askQuestion({ ...content, actions })) === true;
     }
 
     function showError(title, error) {
       const actions = [{ value: null, label: t('close'), variant: 'outlined' }];
-      return ask({
+      return askQuestion({
         icon: 'alert-circle-outline',
         tone: 'error',
         title,
@@ -50,6 +50,6 @@ export function useDialogs() {
       Toast.show({ type: 'success', text1: message });
     }
 
-    return { ask, askConfirmation, showError, reportFailure, showToast };
+    return { askQuestion, askConfirmation, showError, reportFailure, showToast };
   }, [queue, t]);
 }

@@ -46,8 +46,9 @@ export function useRawSamples(deviceId, channel) {
           !reading ||
           reading.isStale ||
           reading === previousSessions[deviceId]?.readings[channel]
-        )
+        ) {
           return;
+        }
         const sample = { time: reading.readAt, value: reading.fault ? null : reading.rawValue };
         setSamples((previousSamples) =>
           appendSample(previousSamples, sample, POINT_TREND_WINDOW_MS),

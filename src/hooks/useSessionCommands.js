@@ -12,7 +12,7 @@ import { useSessionSlot } from './useSessionSlot';
 export function useSessionCommands() {
   const { t } = useTranslation('forcing');
   const { sessions } = useRuntime();
-  const { ask, askConfirmation, reportFailure, showToast } = useDialogs();
+  const { askQuestion, askConfirmation, reportFailure, showToast } = useDialogs();
   const listForces = useForceList();
   const requestSlot = useSessionSlot();
 
@@ -62,7 +62,7 @@ export function useSessionCommands() {
     const items = await listForces(deviceIds);
     if (items.length === 0) return true;
     const count = items.length;
-    const answer = await ask({
+    const answer = await askQuestion({
       icon: 'hand-back-right',
       tone: 'warning',
       title: t('prompt.title', { count }),

@@ -12,7 +12,7 @@ import { useDialogs } from './useDialogs';
 export function useSessionSlot() {
   const { t } = useTranslation('connection');
   const { repositories, sessions } = useRuntime();
-  const { ask } = useDialogs();
+  const { askQuestion } = useDialogs();
 
   function describeSession(deviceId) {
     const device = repositories.devices.get(deviceId);
@@ -34,7 +34,7 @@ export function useSessionSlot() {
 
   return async function requestSlot(deviceId, disconnect) {
     if (isActive(sessions.getSession(deviceId).getState()) || sessions.hasFreeSlot()) return true;
-    const selectedId = await ask({
+    const selectedId = await askQuestion({
       icon: 'link-variant-off',
       title: t('limit.title', { count: MAX_ACTIVE_SESSIONS }),
       message: t('limit.message', { name: repositories.devices.get(deviceId).name }),

@@ -35,7 +35,7 @@ export async function downloadDocument(runtime, document) {
       onProgress: (progress) => updateTransfer(runtime, id, { progress }),
     });
     await files.importFile(files.getUri(partialPath), localPath);
-    await repositories.downloads.add({
+    await repositories.downloads.addDownload({
       ...document,
       sizeBytes,
       localPath,
@@ -62,14 +62,14 @@ export function cancelAllDownloads(runtime) {
 
 export async function deleteDownload({ services, repositories }, download) {
   await services.files.deleteFile(download.localPath);
-  await repositories.downloads.remove(download);
+  await repositories.downloads.removeDownload(download);
 }
 
 /** Removes the record of each download whose file has disappeared. */
 export async function pruneMissingDownloads({ services, repositories }) {
   for (const download of await repositories.downloads.load()) {
     if (!(await services.files.hasFile(download.localPath))) {
-      await repositories.downloads.remove(download);
+      await repositories.downloads.removeDownload(download);
     }
   }
 }

@@ -3,10 +3,11 @@ import { AppError } from '@domain/AppError';
 async function findBleId({ linkFactory }, { serial }) {
   await linkFactory.requirePermission({ transport: 'ble' });
   const bleId = await linkFactory.getScanner().findBleId(serial);
-  if (!bleId)
+  if (!bleId) {
     throw new AppError('notAdvertising', `No advertisement from serial=${serial}`, {
       details: { serial },
     });
+  }
   return bleId;
 }
 

@@ -22,7 +22,7 @@ export function createDownloadRepository(database) {
     isValid: (downloads) => isArrayOfShape(downloads, DOWNLOAD_SHAPE),
   });
 
-  function add(download) {
+  function addDownload(download) {
     return table.update(DOWNLOADS_ID, (downloads) => [
       download,
       ...downloads.filter(({ id }) => id !== download.id),
@@ -30,11 +30,11 @@ export function createDownloadRepository(database) {
   }
 
   /** For a download whose file is gone: it leaves the list even when the write fails. */
-  function remove(download) {
+  function removeDownload(download) {
     return table.updateCache(DOWNLOADS_ID, (downloads) =>
       downloads.filter((entry) => entry !== download),
     );
   }
 
-  return { store: table.store, load: () => table.load(DOWNLOADS_ID), add, remove };
+  return { store: table.store, load: () => table.load(DOWNLOADS_ID), addDownload, removeDownload };
 }

@@ -47,8 +47,9 @@ export function createRepositories({ storage, secureStorage, getLanguageCodes })
   async function removeDevice(deviceId) {
     deletedIds.add(deviceId);
     try {
-      for (const repository of [...Object.values(deviceData), devices])
+      for (const repository of [...Object.values(deviceData), devices]) {
         await repository.remove(deviceId);
+      }
     } catch (error) {
       deletedIds.delete(deviceId);
       throw error;

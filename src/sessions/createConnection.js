@@ -76,8 +76,9 @@ export function createConnection({ slice, phoneStore, hooks }) {
   async function runAttempt({ verifiedLink, ...linkOptions }) {
     const ownAttemptNumber = attemptNumber;
     function throwIfCancelled() {
-      if (ownAttemptNumber !== attemptNumber)
+      if (ownAttemptNumber !== attemptNumber) {
         throw new DeviceLinkError('unreachable', 'Connection attempt cancelled');
+      }
     }
 
     try {

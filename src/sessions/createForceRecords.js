@@ -79,10 +79,11 @@ export function createForceRecords({ deviceId, slice, repository }) {
     });
     if (record === previousRecord) return false;
     putRecord(channel, record);
-    if (endReason)
+    if (endReason) {
       slice.setState({
         endedForces: [...listOtherEndedForces(channel), { channel, reason: endReason }],
       });
+    }
     return true;
   }
 

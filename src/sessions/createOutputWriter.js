@@ -6,8 +6,12 @@ import { createCommandQueue } from './createCommandQueue';
 const MAX_FORCE_DELAY_MS = 10_000;
 
 function assertValidForce({ rawValue, durationSeconds }) {
-  if (Number.isInteger(rawValue) && (durationSeconds === null || Number.isInteger(durationSeconds)))
+  if (
+    Number.isInteger(rawValue) &&
+    (durationSeconds === null || Number.isInteger(durationSeconds))
+  ) {
     return;
+  }
   throw new AppError(
     'invalidForce',
     `rawValue=${rawValue} or durationSeconds=${durationSeconds} is not an integer`,
@@ -16,8 +20,9 @@ function assertValidForce({ rawValue, durationSeconds }) {
 
 function assertRecentForce({ channel, requestedAt }) {
   const delayMs = Date.now() - requestedAt;
-  if (delayMs > MAX_FORCE_DELAY_MS)
+  if (delayMs > MAX_FORCE_DELAY_MS) {
     throw new AppError('forceDelayed', `channel=${channel} not forced after delayMs=${delayMs}`);
+  }
 }
 
 /** Forces and releases outputs. A write is recorded before it is sent, and is never sent again. */
@@ -42,8 +47,9 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
       reading = await callLink();
     } catch (error) {
       if (error.code === 'rejected') await restoreRecord(channel, previousRecord);
-      else
+      else {
         forceRecords.putRecord(channel, { ...forceRecords.findRecord(channel), state: 'unknown' });
+      }
       throw error;
     }
     await pointReader.applyReadings([reading], readAt);
@@ -100,10 +106,12 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
     return enqueueCommand(channel, `release:${includeForeign}`, async () => {
       await connection.connect();
       const record = forceRecords.findRecord(channel);
-      if (record && (record.isOwn || includeForeign))
+      if (record && (record.isOwn || includeForeign)) {
         await requestWrite(channel, (link) => writeRelease(link, channel));
-      if (forceRecords.findRecord(channel))
+      }
+      if (forceRecords.findRecord(channel)) {
         throw new AppError('stillForced', `channel=${channel} is still forced after its release`);
+      }
     });
   }
 

@@ -18,8 +18,9 @@ export function createReadingTracker({ deviceId, slice, repository }) {
       if (!isStale) oldestLiveTime = Math.min(oldestLiveTime, reading.readAt);
     }
     slice.setState({ readings: nextReadings });
-    if (oldestLiveTime < Infinity)
+    if (oldestLiveTime < Infinity) {
       staleTimer = setTimeout(refreshStaleness, oldestLiveTime + STALE_AFTER_MS - now);
+    }
   }
 
   function refreshStaleness() {

@@ -31,8 +31,9 @@ export function createSessionManager({ repositories, linkFactory, phoneStore }) 
   }
 
   function reserveSlot() {
-    if (!hasFreeSlot())
+    if (!hasFreeSlot()) {
       throw new AppError('sessionLimit', `${MAX_ACTIVE_SESSIONS} sessions are already active`);
+    }
     if (listActiveIds().length >= MAX_ACTIVE_SESSIONS) getSession(findReplaceableId()).disconnect();
   }
 

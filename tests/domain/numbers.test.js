@@ -1,4 +1,4 @@
-import { parseDecimal } from '@domain/numbers';
+import { hasAmbiguousSeparator, parseDecimal } from '@domain/numbers';
 
 test.each([
   ['0,1', 0.1],
@@ -37,3 +37,14 @@ test.each([
 test('parseDecimal rejects a number too large to be finite', () => {
   expect(parseDecimal('9'.repeat(400))).toBeNull();
 });
+
+test.each(['2,000', '2.500', ' −10,250 '])('"%s" may hold a thousands separator', (text) => {
+  expect(hasAmbiguousSeparator(text)).toBe(true);
+});
+
+test.each(['0,100', ',100', '3,125', '2,50', '2 000', '1000.500'])(
+  '"%s" is not ambiguous',
+  (text) => {
+    expect(hasAmbiguousSeparator(text)).toBe(false);
+  },
+);

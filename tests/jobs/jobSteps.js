@@ -49,8 +49,9 @@ async function pressMainButton(name) {
 }
 
 async function checkInputs(inputCount) {
-  for (let index = 0; index < inputCount; index += 1)
+  for (let index = 0; index < inputCount; index += 1) {
     await pressMainButton('Mark OK and go to next');
+  }
 }
 
 async function checkOutput(requestForce) {

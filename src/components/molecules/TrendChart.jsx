@@ -19,8 +19,9 @@ function createProjection({ width, height, startTime, endTime, range }) {
 
 function Run({ points, height, color }) {
   const [firstPoint] = points;
-  if (points.length === 1)
+  if (points.length === 1) {
     return <Circle cx={firstPoint.x} cy={firstPoint.y} r={2} color={color} />;
+  }
   const line = `M${points.map(({ x, y }) => `${x} ${y}`).join(' L')}`;
   return (
     <Group color={color}>

@@ -17,7 +17,7 @@ export const DeviceRow = memo(function DeviceRow({ device, onRename }) {
   const { t } = useTranslation('devices');
   const styles = useStyles();
   const navigation = useNavigation();
-  const { ask } = useDialogs();
+  const { askQuestion } = useDialogs();
   const confirmAndDelete = useDeleteDevice();
   const swipeableRef = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
@@ -40,7 +40,7 @@ export const DeviceRow = memo(function DeviceRow({ device, onRename }) {
       icon,
       tone,
     }));
-    runAction(await ask({ title: device.name, items }));
+    runAction(await askQuestion({ title: device.name, items }));
   }
 
   function renderSwipeActions() {

@@ -20,7 +20,8 @@ export function useDeleteDevice() {
       variant: 'danger',
     });
     if (!isConfirmed || !(await resolveForces([id], 'delete'))) return;
-    if (await reportFailure(t('delete.failed'), deleteDevice(runtime, id)))
+    if (await reportFailure(t('delete.failed'), deleteDevice(runtime, id))) {
       showToast(t('delete.done', { name }));
+    }
   };
 }

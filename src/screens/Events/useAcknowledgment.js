@@ -1,14 +1,13 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@context/RuntimeContext';
 import { getRemoteId } from '@domain/eventLog';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useDialogs } from '@hooks/useDialogs';
+import { useDoubleTapGuard } from '@hooks/useDoubleTapGuard';
 import { useSettings } from '@hooks/useSettings';
 import { acknowledgeEvent } from '@operations/acknowledgeEvent';
 import { useWriteFailureDialog } from '@screens/Session/useWriteFailureDialog';
-
-const DOUBLE_TAP_MS = 300;
 
 /** Acknowledges one event at a time, and first asks for initials when none are set. */
 export function useAcknowledgment(deviceId) {
@@ -19,7 +18,7 @@ export function useAcknowledgment(deviceId) {
   const showWriteFailure = useWriteFailureDialog('events');
   const [eventAwaitingInitials, setEventAwaitingInitials] = useState(null);
   const [pendingRemoteId, setPendingRemoteId] = useState(null);
-  const lastPressTime = useRef(0);
+  const tapGuard = useDoubleTapGuard();
 
   const [sendAcknowledgment] = useAsyncAction(async (event, initials) => {
     setPendingRemoteId(getRemoteId(event));
@@ -36,8 +35,8 @@ export function useAcknowledgment(deviceId) {
   function requestAcknowledgment(event) {
     // An acknowledged card shrinks or leaves the list, so the second tap of a double tap can land
     // on the button of another event.
-    if (Math.abs(Date.now() - lastPressTime.current) < DOUBLE_TAP_MS) return;
-    lastPressTime.current = Date.now();
+    if (tapGuard.isBlocking()) return;
+    tapGuard.startBlocking();
     if (settings.initials) sendAcknowledgment(event, settings.initials);
     else setEventAwaitingInitials(event);
   }

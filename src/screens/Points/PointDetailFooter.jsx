@@ -45,7 +45,7 @@ export function PointDetailFooter({
     if (force && !(await releaseOutput(force))) return;
     if (proposedStatus && !(await setStatus(proposedStatus))) return;
     if (!navigation.isFocused()) return;
-    tapGuard.restart();
+    tapGuard.startBlocking();
     if (nextUntested) {
       navigation.setParams({ channel: nextUntested.channel });
     } else {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Screen } from '@components/organisms/Screen';
 import { Toolbar } from '@components/organisms/Toolbar';
 import { useRuntime } from '@context/RuntimeContext';
@@ -10,6 +11,7 @@ import {
   isOutput,
 } from '@domain/points';
 import { useDevice } from '@hooks/useDevices';
+import { useDoubleTapGuard } from '@hooks/useDoubleTapGuard';
 import { useForce, useLivePoint, useReading } from '@hooks/useLivePoints';
 import { usePoints, usePointText } from '@hooks/usePoints';
 import { ConnectionBanner } from '@screens/Session/ConnectionBanner';
@@ -20,7 +22,6 @@ import { LiveValueCard } from './LiveValueCard';
 import { PointDetailFooter } from './PointDetailFooter';
 import { PointSettingsCard } from './PointSettingsCard';
 import { StatusToggle } from './StatusToggle';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { usePointForm } from './usePointForm';
 
 function PointDetail({ navigation, device, points, point }) {
@@ -29,6 +30,7 @@ function PointDetail({ navigation, device, points, point }) {
   const force = useForce(device.id, point.channel);
   const pointForm = usePointForm(device.id, point);
   const tapGuard = useDoubleTapGuard();
+  useEffect(() => tapGuard.startBlocking(), [tapGuard]);
   const okBlocker = isForceOverridden(force, reading)
     ? 'forceOverridden'
     : getOkBlocker(point, reading);
@@ -65,7 +67,7 @@ function PointDetail({ navigation, device, points, point }) {
           reading={reading}
           force={force}
           pointForm={pointForm}
-          onSheetClose={tapGuard.restart}
+          onSheetClose={tapGuard.startBlocking}
         />
       ) : null}
       <StatusToggle deviceId={device.id} point={point} okBlocker={okBlocker} />

@@ -14,7 +14,7 @@ export function PointValue({ point, reading, variant, faultVariant, ...textProps
   const { t } = useTranslation('points');
   const { formatValue, formatFault } = usePointText();
 
-  if (!reading)
+  if (!reading) {
     return (
       <ValueText
         variant={variant}
@@ -24,6 +24,7 @@ export function PointValue({ point, reading, variant, faultVariant, ...textProps
         {...textProps}
       />
     );
+  }
   if (reading.fault) {
     return (
       <AppText

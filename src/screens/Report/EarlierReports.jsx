@@ -70,8 +70,11 @@ export function EarlierReports({ deviceId, records }) {
       variant: 'danger',
     });
     if (!isConfirmed) return;
-    if (await reportFailure(t('archive.deleteFailed'), deleteReport(runtime, deviceId, record.id)))
+    if (
+      await reportFailure(t('archive.deleteFailed'), deleteReport(runtime, deviceId, record.id))
+    ) {
       showToast(t('archive.deleted'));
+    }
   });
 
   return (

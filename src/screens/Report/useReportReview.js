@@ -22,7 +22,7 @@ function createDialogItem({ point }, description, detail) {
 export function useReportReview(deviceId) {
   const { t } = useTranslation('report');
   const runtime = useRuntime();
-  const { ask, askConfirmation } = useDialogs();
+  const { askQuestion, askConfirmation } = useDialogs();
   const { releaseAll } = useSessionCommands();
   const text = useReportText();
 
@@ -40,7 +40,7 @@ export function useReportReview(deviceId) {
       label: t('forced.releaseAndExport'),
       icon: 'backup-restore',
     };
-    return ask({
+    return askQuestion({
       icon: 'hand-back-right',
       tone: 'warning',
       title: t(isConfirmed ? 'forced.title' : 'forced.unknownTitle', { count: rows.length }),

@@ -25,8 +25,9 @@ function NoResults() {
     return () => clearTimeout(timer);
   }, []);
 
-  if (!hasTimedOut)
+  if (!hasTimedOut) {
     return <EmptyState busy title={t('scan.waiting.title')} message={t('scan.waiting.message')} />;
+  }
   return (
     <EmptyState
       illustration={<DeviceIllustration width={180} />}

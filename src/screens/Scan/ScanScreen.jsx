@@ -13,7 +13,7 @@ import { useScanConnection } from './useScanConnection';
 
 export function ScanScreen({ navigation }) {
   const { t } = useTranslation('devices');
-  const { step, target, select, submitPassword, cancel } = useScanConnection();
+  const { step, target, select, submitPassword, cancelConnection } = useScanConnection();
   // Android fails a connection that starts during a scan.
   const scan = useBluetoothScan(step === null);
   const isSearching = scan.status === 'starting' || scan.status === 'scanning';
@@ -34,8 +34,8 @@ export function ScanScreen({ navigation }) {
           key={scan.attemptCount}
           resultStore={scan.resultStore}
           onSelect={select}
-          onTouchStart={scan.freeze}
-          onTouchEnd={scan.unfreeze}
+          onTouchStart={scan.freezeResults}
+          onTouchEnd={scan.unfreezeResults}
         />
       ) : (
         <ScanBlockedState status={scan.status} onRetry={scan.retry} />
@@ -44,8 +44,10 @@ export function ScanScreen({ navigation }) {
         <Sheet
           icon="bluetooth-connect"
           title={t('scan.connectingTo', { name: getDefaultDeviceName(target) })}
-          onDismiss={cancel}
-          footer={<Button fill variant="outlined" label={t('common:cancel')} onPress={cancel} />}
+          onDismiss={cancelConnection}
+          footer={
+            <Button fill variant="outlined" label={t('common:cancel')} onPress={cancelConnection} />
+          }
         >
           <Banner busy message={t('scan.verifying')} />
         </Sheet>
@@ -54,7 +56,7 @@ export function ScanScreen({ navigation }) {
         <PasswordSheet
           deviceName={getDefaultDeviceName(target)}
           onSubmit={submitPassword}
-          onCancel={cancel}
+          onCancel={cancelConnection}
         />
       ) : null}
     </Screen>

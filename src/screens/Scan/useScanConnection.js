@@ -56,7 +56,7 @@ export function useScanConnection() {
     else setProgress({ step: null });
   }
 
-  function cancel() {
+  function cancelConnection() {
     cancelTest();
     setProgress({ step: null });
   }
@@ -65,7 +65,7 @@ export function useScanConnection() {
   return {
     ...progress,
     select,
-    cancel,
+    cancelConnection,
     submitPassword: (password) => saveAndOpen(progress.target, password),
   };
 }

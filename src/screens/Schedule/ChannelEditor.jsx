@@ -34,12 +34,12 @@ function WeekEditor({ channel, editor }) {
  */
 export function ChannelEditor({ channel, today, canEdit, onEdit }) {
   const { t } = useTranslation();
-  const { ask } = useDialogs();
+  const { askQuestion } = useDialogs();
   const { describeEditError } = useScheduleText();
 
   const [restoreEntry] = useAsyncAction((editContent) =>
     onEdit(editContent).catch((error) =>
-      ask({
+      askQuestion({
         icon: 'alert-circle-outline',
         tone: 'error',
         title: t('saveFailed'),

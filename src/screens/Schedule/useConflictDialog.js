@@ -15,7 +15,7 @@ import { useScheduleText } from './useScheduleText';
  */
 export function useConflictDialog() {
   const { t } = useTranslation('schedule');
-  const { ask } = useDialogs();
+  const { askQuestion } = useDialogs();
   const { describeChannel, describeDate, describeSlots, describeWeekday } = useScheduleText();
 
   function listDifferences(channel) {
@@ -43,7 +43,7 @@ export function useConflictDialog() {
   }
 
   return function askConflictChoice(channel) {
-    return ask({
+    return askQuestion({
       icon: 'swap-horizontal',
       tone: 'warning',
       title: t('conflict.title', { name: describeChannel(channel) }),

@@ -26,6 +26,7 @@ export function ConnectionBanner({ deviceId, requiresIp, style }) {
     state,
     error,
     networkProblem,
+    requiresIp,
     onEnterPassword: () => setIsPasswordSheetOpen(true),
   });
 
@@ -39,8 +40,9 @@ export function ConnectionBanner({ deviceId, requiresIp, style }) {
       };
     }
     if (state === 'connecting') return { busy: true, message: t('connecting') };
-    if (state === 'idle')
+    if (state === 'idle') {
       return { tone: 'neutral', icon: 'link-variant-off', message: t('disconnected') };
+    }
     return {
       tone: 'error',
       icon: state === 'lost' ? 'link-variant-off' : 'alert-circle-outline',

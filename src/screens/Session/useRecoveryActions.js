@@ -8,7 +8,14 @@ import { hasCapability, hasTransport } from '@manufacturer/models';
 const WRONG_ADDRESS_CODES = ['serialMismatch', 'foreignDevice'];
 
 /** The next steps, as Button props, for a session that is not usable. */
-export function useRecoveryActions({ device, state, error, networkProblem, onEnterPassword }) {
+export function useRecoveryActions({
+  device,
+  state,
+  error,
+  networkProblem,
+  requiresIp,
+  onEnterPassword,
+}) {
   const { t } = useTranslation('connection');
   const navigation = useNavigation();
   const { systemSettings } = useRuntime().services;
@@ -51,17 +58,21 @@ export function useRecoveryActions({ device, state, error, networkProblem, onEnt
       ...listSwitchActions('ip'),
     ];
   }
-  if (networkProblem === 'offWifi')
-    return [...listSwitchActions('ble'), createConnectAction('tryAnyway')];
+  if (networkProblem === 'offWifi') {
+    return [...(requiresIp ? [] : listSwitchActions('ble')), createConnectAction('tryAnyway')];
+  }
   if (networkProblem === 'noResponse') return [retry, editAddress];
   if (state === 'idle') return [createConnectAction('connect')];
   if (!error) return [];
-  if (error.code === 'unauthorized')
+  if (error.code === 'unauthorized') {
     return [{ label: t('password.enter'), onPress: onEnterPassword }];
-  if (WRONG_ADDRESS_CODES.includes(error.code) && device.transport === 'ip')
+  }
+  if (WRONG_ADDRESS_CODES.includes(error.code) && device.transport === 'ip') {
     return [retry, editAddress];
-  if (error.details?.reason === 'bluetoothOff')
+  }
+  if (error.details?.reason === 'bluetoothOff') {
     return [{ label: t('turnOnBluetooth'), onPress: systemSettings.openBluetoothSettings }];
+  }
   if (error.details?.reason === 'bluetoothUnauthorized') {
     return [retry, { label: t('common:openSettings'), onPress: systemSettings.openAppSettings }];
   }

@@ -12,7 +12,7 @@ export function useSessionMenu(deviceId) {
   const navigation = useNavigation();
   const device = useDevice(deviceId);
   const session = useDeviceSession(deviceId);
-  const { ask } = useDialogs();
+  const { askQuestion } = useDialogs();
   const { connect, disconnect } = useSessionCommands();
 
   return async function openMenu() {
@@ -36,7 +36,7 @@ export function useSessionMenu(deviceId) {
           }
         : { icon: 'link-variant', title: t('connect'), value: () => connect(deviceId) },
     ];
-    const runCommand = await ask({ title: device.name, items: items.filter(Boolean) });
+    const runCommand = await askQuestion({ title: device.name, items: items.filter(Boolean) });
     runCommand?.();
   };
 }

@@ -11,13 +11,13 @@ export function hasUnknownOutcome(error) {
 /** Returns `showWriteFailure(error)`, which takes its texts from `writeFailure` in `namespace`. */
 export function useWriteFailureDialog(namespace) {
   const { t } = useTranslation(namespace);
-  const { ask, showError } = useDialogs();
+  const { askQuestion, showError } = useDialogs();
 
   return function showWriteFailure(error) {
     if (!hasUnknownOutcome(error)) {
       return showError(t('writeFailure.refusedTitle'), error);
     }
-    return ask({
+    return askQuestion({
       icon: 'help-circle-outline',
       tone: 'warning',
       title: t('writeFailure.unconfirmedTitle'),

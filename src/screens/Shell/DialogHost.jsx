@@ -29,14 +29,14 @@ export function DialogHost() {
   const dialog = useStore(useContext(DialogContext).store, ({ dialogs }) => dialogs[0]);
   if (!dialog) return null;
 
-  const { id, answer, items = [], actions = [], ...sheetProps } = dialog;
+  const { id, submitAnswer, items = [], actions = [], ...sheetProps } = dialog;
   const buttons = actions.map(({ value, ...buttonProps }) => (
-    <Button key={buttonProps.label} onPress={() => answer(value)} {...buttonProps} />
+    <Button key={buttonProps.label} onPress={() => submitAnswer(value)} {...buttonProps} />
   ));
   return (
     <Sheet
       key={id}
-      onDismiss={() => answer(null)}
+      onDismiss={() => submitAnswer(null)}
       footer={
         buttons.length > 0 ? (
           <Stack fill gap="sm">
@@ -49,7 +49,7 @@ export function DialogHost() {
       {items.length > 0 ? (
         <ListGroup>
           {items.map((item, index) => (
-            <DialogItem key={index} onAnswer={answer} {...item} />
+            <DialogItem key={index} onAnswer={submitAnswer} {...item} />
           ))}
         </ListGroup>
       ) : null}

@@ -124,6 +124,7 @@ describe('label and scaling', () => {
   test.each([
     ['0', /^Cannot be 0/],
     ['12abc', /^Enter a number/],
+    ['2,000', /^Thousands or decimals/],
     ['', /^Enter a number/],
   ])('coefficient "%s" is refused and the stored scaling stays', async (text, expectedMessage) => {
     await openDetail('Heating valve');

@@ -96,3 +96,12 @@ test('Bluetooth switched off is named as the cause', async () => {
 
   expect(await screen.findByText('Bluetooth is off on this phone.')).toBeOnTheScreen();
 });
+
+test('off Wi-Fi, a screen that needs IP does not offer Bluetooth', async () => {
+  await renderSampleApp({ deviceName: 'Boiler room', phone: { isWifiOn: false } });
+
+  await press('Schedule', 'tab');
+
+  expect(screen.getByRole('button', { name: 'Try anyway' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Switch to Bluetooth' })).toBeNull();
+});

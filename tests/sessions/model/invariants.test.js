@@ -84,8 +84,9 @@ async function runRandomSteps(seed) {
     stepLabel = `step=${stepIndex} (${name})`;
     await steps[name][1](select(modules), select);
     checkForcesAndWrites();
-    for (const module of modules)
+    for (const module of modules) {
       reportViolations(module, module.listAgeViolations(getState(module)));
+    }
     if (result.violations.length > 0) break;
   }
 
