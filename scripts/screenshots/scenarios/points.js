@@ -58,7 +58,9 @@ export async function capturePointForces(driver) {
   await capture('point-force-overridden');
   await controlDevice(airHandler, 'setManualOverride', 8, null);
   await press(t('back'));
-  await page.getByText('Supply water').scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('points:kinds.DO'))
+    .evaluate((heading) => heading.parentElement.scrollIntoView());
   await capture('points-forced');
   await press('Humidifier');
   await press(new RegExp(`^${t('forcing:release')}$`));
