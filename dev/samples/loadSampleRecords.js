@@ -27,8 +27,8 @@ export async function loadSampleRecords({ services, site }) {
       overrides,
     );
   }
-  await repositories.points.update(deviceIds.airHandler, createAirHandlerPoints);
-  await repositories.widgets.update(deviceIds.boilerRoom, () => BOILER_ROOM_WIDGETS);
-  await repositories.widgets.update(deviceIds.meter, () => METER_WIDGETS);
+  await repositories.points.updateRecord(deviceIds.airHandler, createAirHandlerPoints);
+  await repositories.widgets.updateRecord(deviceIds.boilerRoom, () => BOILER_ROOM_WIDGETS);
+  await repositories.widgets.updateRecord(deviceIds.meter, () => METER_WIDGETS);
   return deviceIds;
 }

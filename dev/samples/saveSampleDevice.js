@@ -5,7 +5,7 @@ import { findModel } from '@manufacturer/models';
 export async function saveSampleDevice(repositories, simulatedDevice, overrides = {}) {
   const { model, serial, bleId, ip, port, password } = simulatedDevice;
   const id = `sample-${serial}`;
-  await repositories.devices.save(id, {
+  await repositories.devices.saveDevice(id, {
     id,
     name: getDefaultDeviceName(simulatedDevice),
     kind: findModel(model).kind,
@@ -21,6 +21,6 @@ export async function saveSampleDevice(repositories, simulatedDevice, overrides 
     createdAt: Date.now(),
     ...overrides,
   });
-  if (password) await repositories.passwords.save(id, password);
+  if (password) await repositories.passwords.savePassword(id, password);
   return id;
 }

@@ -58,7 +58,7 @@ export async function openPreview(
     page,
     consoleProblems,
     t: createI18n(language).t,
-    press: (name, role = 'button') => findByRole(role, name).click(),
+    pressControl: (name, role = 'button') => findByRole(role, name).click(),
     fillField: (label, text) => page.getByLabel(label, { exact: true }).last().fill(text),
     waitForText: (text) => findByText(text).waitFor(),
     /** `block` is that of `scrollIntoView`: start, center or end. */

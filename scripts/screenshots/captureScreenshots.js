@@ -34,7 +34,7 @@ async function runScenario(scenarioName, variantName) {
   const driver = await openPreview(browser, server.url, VARIANTS[variantName]);
   const { page } = driver;
 
-  async function capture(name) {
+  async function captureScreen(name) {
     await page.mouse.move(0, 0);
     await page.waitForTimeout(ANIMATION_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png` });
@@ -45,7 +45,7 @@ async function runScenario(scenarioName, variantName) {
   }
 
   try {
-    await SCENARIOS[scenarioName]({ ...driver, capture });
+    await SCENARIOS[scenarioName]({ ...driver, captureScreen });
   } catch (error) {
     problems.push(`${scenarioName}.${variantName} failed: ${error.message}`);
     await page.screenshot({

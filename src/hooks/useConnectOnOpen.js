@@ -3,9 +3,9 @@ import { useSessionCommands } from './useSessionCommands';
 
 /** Connects once, when a device's first screen opens. */
 export function useConnectOnOpen(deviceId) {
-  const { connect } = useSessionCommands();
-  const connectDevice = useEffectEvent(connect);
+  const { connectDevice } = useSessionCommands();
+  const handleOpen = useEffectEvent(connectDevice);
   useEffect(() => {
-    connectDevice(deviceId);
+    handleOpen(deviceId);
   }, [deviceId]);
 }

@@ -11,8 +11,8 @@ export function useForceList() {
   const { formatValueWithUnit } = usePointText();
 
   async function listDeviceForces(deviceId) {
-    const points = await repositories.points.load(deviceId);
-    const deviceName = repositories.devices.get(deviceId).name;
+    const points = await repositories.points.loadRecord(deviceId);
+    const deviceName = repositories.devices.getRecord(deviceId).name;
     return selectOwnForces(sessions.getSession(deviceId).getState().forces).map(
       ({ channel, rawValue, state }) => {
         const point = findByChannel(points, channel);

@@ -13,7 +13,7 @@ export function useRuntimeLoader(services) {
     );
     loading.then(setResult);
     return () => {
-      loading.then(({ runtime }) => runtime?.dispose());
+      loading.then(({ runtime }) => runtime?.disposeRuntime());
     };
   }, [services, attemptCount]);
 

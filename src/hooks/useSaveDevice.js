@@ -16,7 +16,7 @@ export function useSaveDevice() {
     const { signal } = controllerRef.current;
     try {
       const deviceId = await saveDevice(runtime, { ...options, signal });
-      return signal.aborted ? null : runtime.repositories.devices.get(deviceId);
+      return signal.aborted ? null : runtime.repositories.devices.getRecord(deviceId);
     } catch (error) {
       if (signal.aborted) return null;
       throw error;

@@ -17,27 +17,27 @@ export function useSessionCommands() {
   const requestSlot = useSessionSlot();
 
   /** A failure is not announced here: the session state shows it. */
-  async function connect(deviceId) {
-    if (!(await requestSlot(deviceId, disconnect))) return false;
+  async function connectDevice(deviceId) {
+    if (!(await requestSlot(deviceId, disconnectDevice))) return false;
     return sessions
       .getSession(deviceId)
-      .connect()
+      .connectDevice()
       .then(
         () => true,
         () => false,
       );
   }
 
-  async function release(deviceId, channel, options) {
-    if (!(await requestSlot(deviceId, disconnect))) return false;
+  async function releaseOutput(deviceId, channel, options) {
+    if (!(await requestSlot(deviceId, disconnectDevice))) return false;
     return reportFailure(
       t('releaseFailed'),
-      sessions.getSession(deviceId).release(channel, options),
+      sessions.getSession(deviceId).releaseOutput(channel, options),
     );
   }
 
   async function releaseAll(deviceId) {
-    if (!(await requestSlot(deviceId, disconnect))) return false;
+    if (!(await requestSlot(deviceId, disconnectDevice))) return false;
     const { remainingChannels, error } = await sessions.getSession(deviceId).releaseAll();
     if (remainingChannels.length === 0) {
       showToast(t('allReleased'));
@@ -86,11 +86,11 @@ export function useSessionCommands() {
     return isAllReleased;
   }
 
-  async function disconnect(deviceId) {
+  async function disconnectDevice(deviceId) {
     if (!(await resolveForces([deviceId], 'disconnect'))) return false;
-    await sessions.getSession(deviceId).disconnect();
+    await sessions.getSession(deviceId).disconnectDevice();
     return true;
   }
 
-  return { connect, disconnect, release, releaseAll, resolveForces };
+  return { connectDevice, disconnectDevice, releaseOutput, releaseAll, resolveForces };
 }

@@ -6,8 +6,8 @@ import { isActive } from '@sessions/sessionState';
 import { useDialogs } from './useDialogs';
 
 /**
- * Returns `requestSlot(deviceId, disconnect)`, which resolves to true when the device may connect.
- * At the session limit it asks which device to pass to `disconnect`.
+ * Returns `requestSlot(deviceId, disconnectDevice)`, which resolves to true when the device may connect.
+ * At the session limit it asks which device to pass to `disconnectDevice`.
  */
 export function useSessionSlot() {
   const { t } = useTranslation('connection');
@@ -15,7 +15,7 @@ export function useSessionSlot() {
   const { askQuestion } = useDialogs();
 
   function describeSession(deviceId) {
-    const device = repositories.devices.get(deviceId);
+    const device = repositories.devices.getRecord(deviceId);
     const { state, forces } = sessions.getSession(deviceId).getState();
     const count = selectOwnForces(forces).length;
     const details = [
@@ -32,15 +32,15 @@ export function useSessionSlot() {
     };
   }
 
-  return async function requestSlot(deviceId, disconnect) {
+  return async function requestSlot(deviceId, disconnectDevice) {
     if (isActive(sessions.getSession(deviceId).getState()) || sessions.hasFreeSlot()) return true;
     const selectedId = await askQuestion({
       icon: 'link-variant-off',
       title: t('limit.title', { count: MAX_ACTIVE_SESSIONS }),
-      message: t('limit.message', { name: repositories.devices.get(deviceId).name }),
+      message: t('limit.message', { name: repositories.devices.getRecord(deviceId).name }),
       items: sessions.listActiveIds().map(describeSession),
       actions: [{ value: null, label: t('common:cancel'), variant: 'outlined' }],
     });
-    return selectedId !== null && disconnect(selectedId);
+    return selectedId !== null && disconnectDevice(selectedId);
   };
 }

@@ -12,15 +12,15 @@ export function useTransportSwitch(deviceId) {
   const runtime = useRuntime();
   const navigation = useNavigation();
   const { reportFailure } = useDialogs();
-  const { connect } = useSessionCommands();
+  const { connectDevice } = useSessionCommands();
 
   return useAsyncAction(async (transport) => {
-    if (transport === 'ip' && !runtime.repositories.devices.get(deviceId).ip) {
+    if (transport === 'ip' && !runtime.repositories.devices.getRecord(deviceId).ip) {
       navigation.navigate('DeviceAddress', { deviceId });
     } else if (
       await reportFailure(t('switchFailed'), switchTransport(runtime, deviceId, transport))
     ) {
-      connect(deviceId);
+      connectDevice(deviceId);
     }
   });
 }

@@ -7,7 +7,7 @@ import { createEventRecord, getRemoteId } from '@domain/eventLog';
 export async function acknowledgeEvent({ repositories, sessions }, deviceId, event, initials) {
   const result = await sessions
     .getSession(deviceId)
-    .request((link) => link.ack(getRemoteId(event), initials));
+    .sendRequest((link) => link.ack(getRemoteId(event), initials));
   const acknowledgedEvent = createEventRecord(event.logId, result);
   await repositories.eventLogs.saveAcknowledgment(deviceId, acknowledgedEvent);
   return acknowledgedEvent;

@@ -23,14 +23,14 @@ export async function captureReport(
 ) {
   const session = sessions.getSession(deviceId);
   await session.loadReadings();
-  const points = await repositories.points.load(deviceId);
+  const points = await repositories.points.loadRecord(deviceId);
   const isLive = await refreshReadings(session);
   const { readings, forces } = session.getState();
 
   return {
     ...buildReport({ points, readings, forces, includesUntested }),
     ...details,
-    device: repositories.devices.get(deviceId),
+    device: repositories.devices.getRecord(deviceId),
     createdAt: Date.now(),
     isLive,
   };

@@ -16,9 +16,9 @@ export async function createRuntime(services) {
   // A kill can leave these files behind. Failing to delete them must not stop the launch.
   await Promise.allSettled([deletePartialDownloads({ services }), services.photos.clearCache()]);
 
-  const i18n = createI18n(repositories.settings.get().language);
+  const i18n = createI18n(repositories.settings.getSettings().language);
   const stopFollowingLanguage = repositories.settings.store.subscribe(() => {
-    const { language } = repositories.settings.get();
+    const { language } = repositories.settings.getSettings();
     if (language !== i18n.language) i18n.changeLanguage(language);
   });
 
@@ -33,11 +33,11 @@ export async function createRuntime(services) {
   sessions.restoreForces();
   const transferStore = createStore(() => ({}));
 
-  async function dispose() {
+  async function disposeRuntime() {
     stopFollowingLanguage();
     stopPhoneStatus();
     cancelAllDownloads({ transferStore });
-    await sessions.dispose();
+    await sessions.disposeSessions();
   }
 
   return {
@@ -48,6 +48,6 @@ export async function createRuntime(services) {
     linkFactory,
     sessions,
     transferStore,
-    dispose,
+    disposeRuntime,
   };
 }

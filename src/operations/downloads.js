@@ -67,7 +67,7 @@ export async function deleteDownload({ services, repositories }, download) {
 
 /** Removes the record of each download whose file has disappeared. */
 export async function pruneMissingDownloads({ services, repositories }) {
-  for (const download of await repositories.downloads.load()) {
+  for (const download of await repositories.downloads.loadRecord()) {
     if (!(await services.files.hasFile(download.localPath))) {
       await repositories.downloads.removeDownload(download);
     }

@@ -14,12 +14,14 @@ export async function sampleVariables({ repositories, sessions }, deviceId, refs
   if (refs.length === 0) return;
   // A sample is dated by its request: a response can wait while the app is suspended.
   const requestTime = Date.now();
-  const valuesByRef = await sessions.getSession(deviceId).request((link) => readValues(link, refs));
+  const valuesByRef = await sessions
+    .getSession(deviceId)
+    .sendRequest((link) => readValues(link, refs));
   repositories.widgets.recordReadings(deviceId, valuesByRef, requestTime);
 }
 
 export async function refreshDashboard(runtime, deviceId) {
-  const widgets = await runtime.repositories.widgets.load(deviceId);
+  const widgets = await runtime.repositories.widgets.loadRecord(deviceId);
   const refs = widgets.map(({ variable }) => variable.ref);
   await sampleVariables(runtime, deviceId, refs);
 }
@@ -30,6 +32,6 @@ export async function loadVariableList({ repositories, sessions }, deviceId) {
   const session = sessions.getSession(deviceId);
   const { connectedAt } = session.getState();
   if (variableStore.getState()[deviceId]?.connectedAt === connectedAt) return;
-  const variables = await session.request((link) => link.listVariables());
+  const variables = await session.sendRequest((link) => link.listVariables());
   variableStore.setState({ [deviceId]: { variables, connectedAt } });
 }

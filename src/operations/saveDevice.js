@@ -22,7 +22,7 @@ async function storeDevice({ services, repositories }, { identity, endpoint, nam
   const device =
     devices.findBySerial(identity.serial) ?? createDeviceRecord(services.createUuid(), identity);
   // The record goes first: a password must never be left without a device to delete it with.
-  await devices.save(device.id, {
+  await devices.saveDevice(device.id, {
     ...device,
     ...endpoint,
     name: name || device.name,
@@ -30,13 +30,13 @@ async function storeDevice({ services, repositories }, { identity, endpoint, nam
     firmware: identity.firmware,
     lastSeenAt: Date.now(),
   });
-  if (password) await passwords.save(device.id, password);
+  if (password) await passwords.savePassword(device.id, password);
   return device.id;
 }
 
 /** The outcome, the session limit included, is shown by the device's screens. */
 function startSession(session, verifiedLink) {
-  session.connect(verifiedLink).catch(() => {});
+  session.connectDevice(verifiedLink).catch(() => {});
 }
 
 /** The phone has one Bluetooth connection per device, so its session is closed for the test. */
@@ -44,7 +44,7 @@ async function verifyExclusively(runtime, { device, endpoint, options }) {
   const isSharingConnection = endpoint.transport === 'ble' && device?.transport === 'ble';
   const session = isSharingConnection ? runtime.sessions.getSession(device.id) : null;
   const wasActive = session !== null && isActive(session.getState());
-  await session?.disconnect();
+  await session?.disconnectDevice();
   try {
     return await verifyEndpoint(runtime, endpoint, options);
   } catch (error) {
@@ -63,7 +63,7 @@ export async function saveDevice(runtime, { endpoint, name, password, expectedSe
   const { repositories, sessions } = runtime;
   const expectedDevice = repositories.devices.findBySerial(expectedSerial);
   const storedPassword = expectedDevice?.passwordSet
-    ? await repositories.passwords.get(expectedDevice.id)
+    ? await repositories.passwords.getPassword(expectedDevice.id)
     : undefined;
   const verifiedLink = await verifyExclusively(runtime, {
     device: expectedDevice,
@@ -83,7 +83,7 @@ export async function saveDevice(runtime, { endpoint, name, password, expectedSe
   // A known device needs a link from its own session, which closes the previous protocol session.
   const session = sessions.getSession(deviceId);
   const canHandOver = isNewDevice && sessions.hasFreeSlot();
-  if (!canHandOver) await Promise.all([link.closeConnection(), session.disconnect()]);
+  if (!canHandOver) await Promise.all([link.closeConnection(), session.disconnectDevice()]);
   startSession(session, canHandOver ? verifiedLink : undefined);
   return deviceId;
 }

@@ -5,7 +5,7 @@ const JOIN_INTERVAL_MS = 1_000;
 
 /** Resolves to the `networks` that the controller sees, and its current Wi-Fi `status`. */
 export function scanWifi({ sessions }, deviceId) {
-  return sessions.getSession(deviceId).request(async (link) => ({
+  return sessions.getSession(deviceId).sendRequest(async (link) => ({
     networks: listDistinctNetworks(await link.listWifiNetworks()),
     status: await link.getWifiStatus(),
   }));
@@ -17,7 +17,7 @@ export function scanWifi({ sessions }, deviceId) {
  * network, so there is nothing to follow.
  */
 export async function sendWifiSettings({ sessions }, deviceId, settings) {
-  await sessions.getSession(deviceId).request((link) => link.setWifi(settings));
+  await sessions.getSession(deviceId).sendRequest((link) => link.setWifi(settings));
   return { ssid: settings.ssid, acceptedAt: Date.now() };
 }
 
@@ -40,12 +40,12 @@ export function followWifiJoin(runtime, deviceId, { ssid, acceptedAt }, onOutcom
 
   async function checkJoin() {
     // getWifiStatus is not available over IP.
-    if (runtime.repositories.devices.get(deviceId)?.transport !== 'ble') {
+    if (runtime.repositories.devices.getRecord(deviceId)?.transport !== 'ble') {
       stopPolling();
       return;
     }
     const elapsedMs = Date.now() - acceptedAt;
-    const status = await session.request((link) => link.getWifiStatus());
+    const status = await session.sendRequest((link) => link.getWifiStatus());
     const outcome = getJoinOutcome(status, ssid, elapsedMs);
     if (!outcome) return;
     stopPolling();

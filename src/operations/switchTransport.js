@@ -17,9 +17,9 @@ async function findBleId({ linkFactory }, { serial }) {
  */
 export async function switchTransport(runtime, deviceId, transport) {
   const { devices } = runtime.repositories;
-  const device = devices.get(deviceId);
+  const device = devices.getRecord(deviceId);
   const bleId =
     transport === 'ble' && !device.bleId ? await findBleId(runtime, device) : device.bleId;
-  await devices.save(deviceId, { transport, bleId });
-  await runtime.sessions.getSession(deviceId).disconnect();
+  await devices.saveDevice(deviceId, { transport, bleId });
+  await runtime.sessions.getSession(deviceId).disconnectDevice();
 }

@@ -5,13 +5,13 @@ const PAGES_PER_BATCH = 5;
 
 /** Reads and saves one batch of pages. Resolves to true when the controller has more. */
 async function syncBatch({ repositories, sessions }, deviceId) {
-  const { logId, cursor } = await repositories.eventLogs.load(deviceId);
+  const { logId, cursor } = await repositories.eventLogs.loadRecord(deviceId);
   const batch = { startCursor: cursor, logId, cursor, events: [] };
   try {
     for (let pageIndex = 0; pageIndex < PAGES_PER_BATCH; pageIndex += 1) {
       const page = await sessions
         .getSession(deviceId)
-        .request((link) => link.readEvents(batch.cursor));
+        .sendRequest((link) => link.readEvents(batch.cursor));
       batch.logId = page.logId;
       batch.cursor = page.nextCursor;
       batch.events.push(...page.events.map((event) => createEventRecord(page.logId, event)));

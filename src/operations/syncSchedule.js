@@ -1,12 +1,12 @@
 import { compareClocks } from '@domain/scheduleTime';
 
 export async function readSchedule({ repositories, sessions }, deviceId) {
-  const channels = await sessions.getSession(deviceId).request((link) => link.readSchedule());
+  const channels = await sessions.getSession(deviceId).sendRequest((link) => link.readSchedule());
   await repositories.schedules.saveReadChannels(deviceId, channels);
 }
 
 export async function readControllerClock({ sessions }, deviceId) {
-  const { localTime } = await sessions.getSession(deviceId).request((link) => link.getStatus());
+  const { localTime } = await sessions.getSession(deviceId).sendRequest((link) => link.getStatus());
   return compareClocks(localTime, new Date());
 }
 
@@ -21,7 +21,7 @@ export async function writeScheduleDraft(runtime, deviceId, storedChannel) {
   try {
     const { revision } = await runtime.sessions
       .getSession(deviceId)
-      .request((link) => link.writeSchedule({ channel, expectedRevision, slots, exceptions }));
+      .sendRequest((link) => link.writeSchedule({ channel, expectedRevision, slots, exceptions }));
     await schedules.confirmWrite(deviceId, channel, draft, revision);
     return 'written';
   } catch (error) {

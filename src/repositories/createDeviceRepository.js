@@ -27,6 +27,6 @@ export function createDeviceRepository(database) {
     ...table,
     findBySerial: (serial) =>
       Object.values(table.store.getState()).find((device) => device?.serial === serial),
-    save: (id, changes) => table.update(id, (device) => ({ ...device, ...changes })),
+    saveDevice: (id, changes) => table.updateRecord(id, (device) => ({ ...device, ...changes })),
   };
 }

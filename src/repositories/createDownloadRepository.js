@@ -23,7 +23,7 @@ export function createDownloadRepository(database) {
   });
 
   function addDownload(download) {
-    return table.update(DOWNLOADS_ID, (downloads) => [
+    return table.updateRecord(DOWNLOADS_ID, (downloads) => [
       download,
       ...downloads.filter(({ id }) => id !== download.id),
     ]);
@@ -36,5 +36,10 @@ export function createDownloadRepository(database) {
     );
   }
 
-  return { store: table.store, load: () => table.load(DOWNLOADS_ID), addDownload, removeDownload };
+  return {
+    store: table.store,
+    loadRecord: () => table.loadRecord(DOWNLOADS_ID),
+    addDownload,
+    removeDownload,
+  };
 }

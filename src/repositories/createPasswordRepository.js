@@ -14,10 +14,11 @@ export function createPasswordRepository(secureStorage) {
 
   return {
     /** Resolves to undefined when none is stored, as after a restore onto another phone. */
-    get: (deviceId) =>
+    getPassword: (deviceId) =>
       accessSecureStorage(deviceId, async (key) => (await secureStorage.getItem(key)) ?? undefined),
-    save: (deviceId, password) =>
+    savePassword: (deviceId, password) =>
       accessSecureStorage(deviceId, (key) => secureStorage.setItem(key, password)),
-    remove: (deviceId) => accessSecureStorage(deviceId, (key) => secureStorage.removeItem(key)),
+    removeRecord: (deviceId) =>
+      accessSecureStorage(deviceId, (key) => secureStorage.removeItem(key)),
   };
 }

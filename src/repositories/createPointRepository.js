@@ -35,7 +35,7 @@ export function createPointRepository(database) {
     ...table,
     saveLayout,
     savePoint: (deviceId, channel, changes) =>
-      table.update(deviceId, changePoint(channel, changes)),
+      table.updateRecord(deviceId, changePoint(channel, changes)),
     markForceVerified: (deviceId, channel) =>
       table.updateCache(deviceId, changePoint(channel, { forceVerifiedAt: Date.now() })),
   };

@@ -29,8 +29,9 @@ export function createReportRepository(database) {
 
   return {
     ...table,
-    addReport: (deviceId, record) => table.update(deviceId, (records) => [record, ...records]),
+    addReport: (deviceId, record) =>
+      table.updateRecord(deviceId, (records) => [record, ...records]),
     removeReport: (deviceId, reportId) =>
-      table.update(deviceId, (records) => records.filter(({ id }) => id !== reportId)),
+      table.updateRecord(deviceId, (records) => records.filter(({ id }) => id !== reportId)),
   };
 }

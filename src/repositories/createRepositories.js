@@ -37,7 +37,11 @@ export function createRepositories({ storage, secureStorage, getLanguageCodes })
   /** Everything else loads on demand, so that start-up does not grow with a device's data. */
   async function loadStartupRecords() {
     const allKeys = await storage.getAllKeys();
-    await Promise.all([settings.load(), devices.loadAll(allKeys), forces.loadAll(allKeys)]);
+    await Promise.all([
+      settings.loadSettings(),
+      devices.loadAllRecords(allKeys),
+      forces.loadAllRecords(allKeys),
+    ]);
   }
 
   /**
@@ -48,14 +52,14 @@ export function createRepositories({ storage, secureStorage, getLanguageCodes })
     deletedIds.add(deviceId);
     try {
       for (const repository of [...Object.values(deviceData), devices]) {
-        await repository.remove(deviceId);
+        await repository.removeRecord(deviceId);
       }
     } catch (error) {
       deletedIds.delete(deviceId);
       throw error;
     }
     // The force records of an unsaved device are ignored, so a failure here has no effect.
-    await Promise.allSettled([forces.remove(deviceId)]);
+    await Promise.allSettled([forces.removeRecord(deviceId)]);
   }
 
   return {

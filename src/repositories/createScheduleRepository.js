@@ -53,15 +53,15 @@ export function createScheduleRepository(database) {
   return {
     ...table,
     saveReadChannels,
-    getChannel: (deviceId, channelNumber) => findChannel(table.get(deviceId), channelNumber),
+    getChannel: (deviceId, channelNumber) => findChannel(table.getRecord(deviceId), channelNumber),
     /** Rejects with the AppError of `editContent` when the edit breaks a rule. */
     editDraft: (deviceId, channelNumber, editContent) =>
-      table.update(
+      table.updateRecord(
         deviceId,
         changeChannel(channelNumber, (channel) => editDraft(channel, editContent)),
       ),
     discardDraft: (deviceId, channelNumber) =>
-      table.update(deviceId, changeChannel(channelNumber, discardDraft)),
+      table.updateRecord(deviceId, changeChannel(channelNumber, discardDraft)),
     confirmWrite: (deviceId, channelNumber, content, revision) =>
       table.updateCache(
         deviceId,

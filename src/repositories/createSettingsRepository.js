@@ -20,8 +20,9 @@ export function createSettingsRepository(database, phoneLanguage) {
 
   return {
     store: table.store,
-    load: () => table.load(SETTINGS_ID),
-    get: () => table.get(SETTINGS_ID),
-    save: (changes) => table.update(SETTINGS_ID, (settings) => ({ ...settings, ...changes })),
+    loadSettings: () => table.loadRecord(SETTINGS_ID),
+    getSettings: () => table.getRecord(SETTINGS_ID),
+    saveSettings: (changes) =>
+      table.updateRecord(SETTINGS_ID, (settings) => ({ ...settings, ...changes })),
   };
 }

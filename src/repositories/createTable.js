@@ -37,7 +37,7 @@ export function createTable(database, { recordType, defaultValue, isValid }) {
     return result;
   }
 
-  function get(id) {
+  function getRecord(id) {
     return store.getState()[id];
   }
 
@@ -68,29 +68,29 @@ export function createTable(database, { recordType, defaultValue, isValid }) {
   }
 
   /** Never rejects: a record that cannot be read is reported and shown as `defaultValue`. */
-  function load(id) {
+  function loadRecord(id) {
     return enqueueOperation(id, async () => {
       if (deletedIds.has(id)) return defaultValue;
       try {
         await ensureLoaded(id);
       } catch {
         reportProblem({ type: 'unreadable', recordType, id });
-        store.setState({ [id]: get(id) ?? defaultValue });
+        store.setState({ [id]: getRecord(id) ?? defaultValue });
       }
-      return get(id);
+      return getRecord(id);
     });
   }
 
-  function loadAll(allKeys) {
+  function loadAllRecords(allKeys) {
     const ids = allKeys.filter((key) => key.startsWith(prefix)).map((key) => key.split(':')[2]);
-    return Promise.all([...new Set(ids)].map(load));
+    return Promise.all([...new Set(ids)].map(loadRecord));
   }
 
   async function writeRecord(id, getNextValue) {
     if (deletedIds.has(id)) return;
     await ensureLoaded(id);
-    const value = getNextValue(get(id));
-    if (value === get(id) && !unsavedIds.has(id)) return;
+    const value = getNextValue(getRecord(id));
+    if (value === getRecord(id) && !unsavedIds.has(id)) return;
     const text = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
     await storage.setItem(writableKeys.get(id), text).catch((cause) => {
       throw createStorageError('write', id, cause);
@@ -103,7 +103,7 @@ export function createTable(database, { recordType, defaultValue, isValid }) {
    * Writes `getNextValue(value)` and only then publishes it. Returning the stored value skips the
    * write. Rejects with the code `storageFailed`.
    */
-  function update(id, getNextValue) {
+  function updateRecord(id, getNextValue) {
     return enqueueOperation(id, () => writeRecord(id, getNextValue));
   }
 
@@ -116,12 +116,12 @@ export function createTable(database, { recordType, defaultValue, isValid }) {
         if (error.code !== 'storageFailed') throw error;
         if (!unsavedIds.has(id)) reportProblem({ type: 'writeFailed', recordType, id });
         unsavedIds.add(id);
-        store.setState({ [id]: getNextValue(get(id) ?? defaultValue) });
+        store.setState({ [id]: getNextValue(getRecord(id) ?? defaultValue) });
       }
     });
   }
 
-  function remove(id) {
+  function removeRecord(id) {
     return enqueueOperation(id, async () => {
       try {
         const keys = (await storage.getAllKeys()).filter((key) =>
@@ -137,5 +137,5 @@ export function createTable(database, { recordType, defaultValue, isValid }) {
     });
   }
 
-  return { store, get, load, loadAll, update, updateCache, remove };
+  return { store, getRecord, loadRecord, loadAllRecords, updateRecord, updateCache, removeRecord };
 }

@@ -42,8 +42,8 @@ export function createWidgetRepository(database) {
     }));
   }
 
-  async function remove(deviceId) {
-    await table.remove(deviceId);
+  async function removeRecord(deviceId) {
+    await table.removeRecord(deviceId);
     sampleStore.setState({ [deviceId]: undefined });
     variableStore.setState({ [deviceId]: undefined });
   }
@@ -53,12 +53,12 @@ export function createWidgetRepository(database) {
     sampleStore,
     variableStore,
     recordReadings,
-    remove,
+    removeRecord,
     saveWidget: (deviceId, widget) =>
-      table.update(deviceId, (widgets) => upsertWidget(widgets, widget)),
+      table.updateRecord(deviceId, (widgets) => upsertWidget(widgets, widget)),
     moveWidget: (deviceId, widgetId, toIndex) =>
-      table.update(deviceId, (widgets) => moveWidget(widgets, widgetId, toIndex)),
+      table.updateRecord(deviceId, (widgets) => moveWidget(widgets, widgetId, toIndex)),
     removeWidget: (deviceId, widgetId) =>
-      table.update(deviceId, (widgets) => widgets.filter(({ id }) => id !== widgetId)),
+      table.updateRecord(deviceId, (widgets) => widgets.filter(({ id }) => id !== widgetId)),
   };
 }

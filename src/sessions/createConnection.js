@@ -120,7 +120,7 @@ export function createConnection({ slice, phoneStore, hooks }) {
    * Resolves once connected and rejects when this attempt fails. `verifiedLink` is a connected
    * `{ link, listeners, identity }` to take over, which spares a second Bluetooth set-up.
    */
-  async function connect(verifiedLink) {
+  async function connectDevice(verifiedLink) {
     if (isDisposed) throw new DeviceLinkError('unreachable', 'The session was disposed of');
     const { state, error: previousError } = slice.getState();
     if (state === 'connected') return;
@@ -130,18 +130,18 @@ export function createConnection({ slice, phoneStore, hooks }) {
     await (attempt ?? startAttempt({ isAutomatic: false, previousError, verifiedLink }));
   }
 
-  function disconnect() {
+  function disconnectDevice() {
     leaveConnection({ state: 'idle', error: null, lostAt: null });
     return linkClosed;
   }
 
-  function dispose() {
+  function disposeConnection() {
     isDisposed = true;
-    return disconnect();
+    return disconnectDevice();
   }
 
   /** Runs `operation(link)`, and moves the session to lost or failed when the link fails. */
-  async function request(operation) {
+  async function sendRequest(operation) {
     if (slice.getState().state !== 'connected') {
       throw new DeviceLinkError(
         'unreachable',
@@ -161,5 +161,5 @@ export function createConnection({ slice, phoneStore, hooks }) {
     }
   }
 
-  return { connect, disconnect, dispose, request, retryIfLost };
+  return { connectDevice, disconnectDevice, disposeConnection, sendRequest, retryIfLost };
 }

@@ -28,7 +28,7 @@ export function createForceRecords({ deviceId, slice, repository }) {
 
   /** Rejects when the records could not be written. */
   function storeRecords() {
-    return repository.update(deviceId, () => slice.getState().forces);
+    return repository.updateRecord(deviceId, () => slice.getState().forces);
   }
 
   /** For changes that must go on although storage fails, such as a release. */
@@ -39,7 +39,7 @@ export function createForceRecords({ deviceId, slice, repository }) {
   /** Repeats a read that failed at start-up, or this phone's forces would count as foreign. */
   async function loadIfMissing() {
     if (slice.getState().forces.length > 0) return;
-    const records = await repository.load(deviceId);
+    const records = await repository.loadRecord(deviceId);
     if (records.length > 0) slice.setState({ forces: markUnknown(records) });
   }
 

@@ -26,12 +26,12 @@ export function createLinkOpener({ deviceId, repositories, linkFactory, forceRec
   }
 
   async function openLink({ isAutomatic, previousError }) {
-    const device = devices.get(deviceId);
+    const device = devices.getRecord(deviceId);
     if (!isAutomatic) await linkFactory.requirePermission(device);
     if (previousError?.details?.reason === 'deviceNotFound') await refreshBleId(device);
     await forceRecords.loadIfMissing();
-    return linkFactory.createLink(devices.get(deviceId) ?? device, {
-      password: device.passwordSet ? await passwords.get(deviceId) : undefined,
+    return linkFactory.createLink(devices.getRecord(deviceId) ?? device, {
+      password: device.passwordSet ? await passwords.getPassword(deviceId) : undefined,
       expectedSerial: device.serial,
       // Closing the previous session invalidates a write that is still on its way.
       previousSessionId: lastSessionId ?? forceRecords.findUnsettledSessionId(),

@@ -30,7 +30,7 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
   const { enqueueCommand } = createCommandQueue();
 
   function requestWrite(channel, write) {
-    return writeGate.trackWrite(channel, () => connection.request(write));
+    return writeGate.trackWrite(channel, () => connection.sendRequest(write));
   }
 
   function restoreRecord(channel, record) {
@@ -90,7 +90,7 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
   }
 
   /** `durationSeconds` is null for a force that lasts until released. Needs a connected session. */
-  async function force(channel, rawValue, durationSeconds = FORCE_DURATIONS_SECONDS[0]) {
+  async function forceOutput(channel, rawValue, durationSeconds = FORCE_DURATIONS_SECONDS[0]) {
     const command = { channel, rawValue, durationSeconds, requestedAt: Date.now() };
     assertValidForce(command);
     await enqueueCommand(channel, `force:${rawValue}:${durationSeconds}`, () =>
@@ -102,9 +102,9 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
    * Reconnects first if needed, and resolves only when the output is no longer forced. Another
    * phone's force is released only with `includeForeign`.
    */
-  function release(channel, { includeForeign = false } = {}) {
+  function releaseOutput(channel, { includeForeign = false } = {}) {
     return enqueueCommand(channel, `release:${includeForeign}`, async () => {
-      await connection.connect();
+      await connection.connectDevice();
       const record = forceRecords.findRecord(channel);
       if (record && (record.isOwn || includeForeign)) {
         await requestWrite(channel, (link) => writeRelease(link, channel));
@@ -128,9 +128,9 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
     try {
       for (const channel of listOwnChannels()) {
         // A failed reconnect ends the loop, but one refused output must not keep the others forced.
-        await connection.connect();
+        await connection.connectDevice();
         if (!forceRecords.findRecord(channel)?.isOwn) continue;
-        await release(channel).catch((error) => {
+        await releaseOutput(channel).catch((error) => {
           lastError = error;
         });
         const wasDisconnected = slice.getState().state === 'idle';
@@ -142,5 +142,5 @@ export function createOutputWriter({ slice, connection, forceRecords, writeGate,
     return { remainingChannels: listOwnChannels(), error: lastError };
   }
 
-  return { force, release, releaseAll };
+  return { forceOutput, releaseOutput, releaseAll };
 }

@@ -16,7 +16,7 @@ export function createPointReader({
       record?.isOwn && record.state === 'confirmed' && record.rawValue === rawValue && !fault;
     if (
       hasFollowed &&
-      !findByChannel(pointRepository.get(deviceId) ?? [], channel)?.forceVerifiedAt
+      !findByChannel(pointRepository.getRecord(deviceId) ?? [], channel)?.forceVerifiedAt
     ) {
       await pointRepository.markForceVerified(deviceId, channel);
     }

@@ -38,7 +38,7 @@ export function createReadingTracker({ deviceId, slice, repository }) {
   }
 
   async function loadReadings() {
-    const storedEntries = Object.entries(await repository.load(deviceId));
+    const storedEntries = Object.entries(await repository.loadRecord(deviceId));
     const staleEntries = storedEntries.map(([channel, reading]) => [
       channel,
       { ...reading, isStale: true },
@@ -63,6 +63,6 @@ export function createReadingTracker({ deviceId, slice, repository }) {
     refreshStaleness,
     loadReadings,
     saveReadings,
-    dispose: () => clearTimeout(staleTimer),
+    stopStaleTimer: () => clearTimeout(staleTimer),
   };
 }

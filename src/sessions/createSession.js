@@ -19,7 +19,7 @@ export function createSession({
   reserveSlot,
 }) {
   const { devices, points } = repositories;
-  const hasPoints = hasCapability(devices.get(deviceId).model, 'points');
+  const hasPoints = hasCapability(devices.getRecord(deviceId).model, 'points');
   const writeGate = createWriteGate();
   const forceRecords = createForceRecords({ deviceId, slice, repository: repositories.forces });
   const readingTracker = createReadingTracker({
@@ -89,29 +89,29 @@ export function createSession({
     onResume: readingTracker.refreshStaleness,
   });
 
-  async function disconnect() {
-    await Promise.all([connection.disconnect(), periodicTasks.saveAll()]);
+  async function disconnectDevice() {
+    await Promise.all([connection.disconnectDevice(), periodicTasks.saveAll()]);
   }
 
-  function dispose() {
+  function disposeSession() {
     periodicTasks.stopTasks();
-    readingTracker.dispose();
-    return connection.dispose();
+    readingTracker.stopStaleTimer();
+    return connection.disposeConnection();
   }
 
   return {
     ...createOutputWriter({ slice, connection, forceRecords, writeGate, pointReader }),
     getState: slice.getState,
-    connect: connection.connect,
-    request: connection.request,
+    connectDevice: connection.connectDevice,
+    sendRequest: connection.sendRequest,
     startPolling: (task, intervalMs) => startPolling({ slice, phoneStore }, task, intervalMs),
-    readPoints: () => connection.request(readAllPoints),
-    readPoint: (channel) => connection.request((link) => pointReader.readPoint(link, channel)),
+    readPoints: () => connection.sendRequest(readAllPoints),
+    readPoint: (channel) => connection.sendRequest((link) => pointReader.readPoint(link, channel)),
     loadReadings: readingTracker.loadReadings,
     saveReadings: readingTracker.saveReadings,
     markForcesPrompted: forceRecords.markAllPrompted,
     dismissEndedForces: () => slice.setState({ endedForces: [] }),
-    disconnect,
-    dispose,
+    disconnectDevice,
+    disposeSession,
   };
 }

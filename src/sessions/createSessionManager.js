@@ -34,7 +34,9 @@ export function createSessionManager({ repositories, linkFactory, phoneStore }) 
     if (!hasFreeSlot()) {
       throw new AppError('sessionLimit', `${MAX_ACTIVE_SESSIONS} sessions are already active`);
     }
-    if (listActiveIds().length >= MAX_ACTIVE_SESSIONS) getSession(findReplaceableId()).disconnect();
+    if (listActiveIds().length >= MAX_ACTIVE_SESSIONS) {
+      getSession(findReplaceableId()).disconnectDevice();
+    }
   }
 
   /** The session of a saved device, created idle on first use. */
@@ -57,7 +59,7 @@ export function createSessionManager({ repositories, linkFactory, phoneStore }) 
   /** Shows the forces that an earlier run stored, as unknown until their device is read. */
   function restoreForces() {
     for (const [deviceId, records] of Object.entries(repositories.forces.store.getState())) {
-      if (records.length > 0 && repositories.devices.get(deviceId)) {
+      if (records.length > 0 && repositories.devices.getRecord(deviceId)) {
         createSessionSlice(store, deviceId).setState({ forces: markUnknown(records) });
       }
     }
@@ -66,14 +68,22 @@ export function createSessionManager({ repositories, linkFactory, phoneStore }) 
   /** Ends the session of a deleted device. Its closing screens can still reach the idle object. */
   async function removeSession(deviceId) {
     const { slice, session } = entries.get(deviceId);
-    const linkClosed = session.dispose();
+    const linkClosed = session.disposeSession();
     slice.removeState();
     await linkClosed;
   }
 
-  async function dispose() {
-    await Promise.all([...entries.values()].map(({ session }) => session.dispose()));
+  async function disposeSessions() {
+    await Promise.all([...entries.values()].map(({ session }) => session.disposeSession()));
   }
 
-  return { store, getSession, listActiveIds, hasFreeSlot, restoreForces, removeSession, dispose };
+  return {
+    store,
+    getSession,
+    listActiveIds,
+    hasFreeSlot,
+    restoreForces,
+    removeSession,
+    disposeSessions,
+  };
 }

@@ -28,7 +28,7 @@ export function startPeriodicTasks({
   async function runDueWork() {
     if (isCheckRequested || hasElapsed(getLastCheckTime(), STATUS_INTERVAL_MS)) {
       isCheckRequested = false;
-      await connection.request(checkStatus);
+      await connection.sendRequest(checkStatus);
     }
     if (hasElapsed(lastSaveTime, SAVE_INTERVAL_MS)) {
       lastSaveTime = Date.now();

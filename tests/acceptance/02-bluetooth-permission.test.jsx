@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, press, renderApp, setPhoneState } from '@tests/support/renderApp';
+import { advanceTime, pressControl, renderApp, setPhoneState } from '@tests/support/renderApp';
 
 async function openScanWithoutPermission() {
   const environment = await renderApp({ phone: { hasBluetoothPermission: false } });
-  await press('Scan Bluetooth');
+  await pressControl('Scan Bluetooth');
   await advanceTime(2000);
   return environment;
 }
@@ -18,7 +18,7 @@ test('a denied permission is explained and no scan starts', async () => {
 test('Open settings opens the app settings', async () => {
   const { systemLog } = await openScanWithoutPermission();
 
-  await press('Open settings');
+  await pressControl('Open settings');
 
   expect(systemLog.openedSettings).toEqual(['app']);
 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, press, renderApp, restartApp } from '@tests/support/renderApp';
+import { fillField, pressControl, renderApp, restartApp } from '@tests/support/renderApp';
 
 async function submitAddress(ip) {
   const environment = await renderApp();
-  await press('Add by IP');
+  await pressControl('Add by IP');
   await fillField('IP address', ip);
-  await press('Test and save');
+  await pressControl('Test and save');
   return environment;
 }
 

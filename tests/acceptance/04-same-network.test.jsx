@@ -3,7 +3,7 @@ import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
 import {
   advanceTime,
   openDevice,
-  press,
+  pressControl,
   renderSampleApp,
   setPhoneState,
 } from '@tests/support/renderApp';
@@ -42,14 +42,14 @@ test('back on Wi-Fi, the note goes and editing returns', async () => {
 test('off Wi-Fi, a switch to Bluetooth makes the dashboard live', async () => {
   await openDashboardOffWifi();
 
-  await press('Switch to Bluetooth');
+  await pressControl('Switch to Bluetooth');
 
   expect(await screen.findByLabelText('Pump 1, On')).toBeOnTheScreen();
 });
 
 test('leaving Wi-Fi in edit mode disables its controls', async () => {
   const environment = await renderSampleApp({ deviceName: 'Boiler room' });
-  await press('Edit dashboard');
+  await pressControl('Edit dashboard');
 
   await setPhoneState(environment, { isWifiOn: false });
 

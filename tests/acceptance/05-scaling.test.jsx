@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CHANNELS, openAirHandler, openPoint } from '@tests/support/pointActions';
-import { advanceTime, fillField, press } from '@tests/support/renderApp';
+import { advanceTime, fillField, pressControl } from '@tests/support/renderApp';
 
 async function scaleAnalogInput() {
   const { module } = await openAirHandler();
@@ -21,7 +21,7 @@ test('raw 500 with a = 0.1 and b = −5 shows 45 with its unit', async () => {
 test('the Points list shows the scaled value too', async () => {
   await scaleAnalogInput();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('button', { name: 'AI 3' })).toHaveTextContent(/45\.0\s°C/);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CHANNELS, forceHeatingPump } from '@tests/support/pointActions';
-import { press } from '@tests/support/renderApp';
+import { pressControl } from '@tests/support/renderApp';
 
 test('a confirmed force drives the output and shows the badge', async () => {
   const { module } = await forceHeatingPump();
@@ -12,18 +12,18 @@ test('a confirmed force drives the output and shows the badge', async () => {
 test('leaving the session prompts for release', async () => {
   await forceHeatingPump();
 
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Release the forced output?')).toBeOnTheScreen();
 });
 
 test('releasing from the prompt frees the output and leaves', async () => {
   const { module } = await forceHeatingPump();
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
 
-  await press('Release');
+  await pressControl('Release');
 
   expect(module.getForces()).toEqual({});
   expect(screen.getByText('1 of 4 sessions connected')).toBeOnTheScreen();

@@ -1,15 +1,15 @@
 import { exportReport, readSharedText } from '@tests/screens/Report/reportHarness';
-import { advanceTime, press, renderSampleApp } from '@tests/support/renderApp';
+import { advanceTime, pressControl, renderSampleApp } from '@tests/support/renderApp';
 
 test('three points marked OK export as a CSV file with a header and three rows', async () => {
   const environment = await renderSampleApp({ deviceName: 'Roof chillers' });
-  await press('Next untested');
+  await pressControl('Next untested');
   for (let pointCount = 0; pointCount < 3; pointCount += 1) {
     await advanceTime(1000);
-    await press('Mark OK and go to next');
+    await pressControl('Mark OK and go to next');
   }
-  await press('Back');
-  await press('Report');
+  await pressControl('Back');
+  await pressControl('Report');
 
   await exportReport('CSV');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { downloadDocument, openDownloads, openProduct } from '@tests/support/catalogSteps';
-import { press, renderApp, restartApp, setPhoneState } from '@tests/support/renderApp';
+import { pressControl, renderApp, restartApp, setPhoneState } from '@tests/support/renderApp';
 
 const DOCUMENT_PATH = 'documents/IO-16-wiring-en.pdf';
 
@@ -16,7 +16,7 @@ test('a downloaded document opens from Downloads in airplane mode', async () => 
   const { pdfViewer } = await downloadThenGoOffline();
 
   await openDownloads();
-  await press(/^Wiring guide/);
+  await pressControl(/^Wiring guide/);
 
   expect(pdfViewer.shownPaths).toEqual([DOCUMENT_PATH]);
   expect(screen.queryByText('Opening the document…')).toBeNull();
@@ -26,8 +26,8 @@ test('it still opens after a restart', async () => {
   const environment = await downloadThenGoOffline();
 
   await restartApp(environment);
-  await press('Downloads', 'tab');
-  await press(/^Wiring guide/);
+  await pressControl('Downloads', 'tab');
+  await pressControl(/^Wiring guide/);
 
   expect(environment.pdfViewer.shownPaths).toEqual([DOCUMENT_PATH]);
 });

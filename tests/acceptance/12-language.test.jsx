@@ -11,7 +11,7 @@ import {
   advanceTime,
   fillField,
   openDevice,
-  press,
+  pressControl,
   renderSampleApp,
 } from '@tests/support/renderApp';
 
@@ -22,9 +22,9 @@ const UNTRANSLATED_TEXTS = ['Active alarms', 'Controller', 'English'];
 
 async function renderInItalian() {
   await renderSampleApp();
-  await press('Settings', 'tab');
-  await press('Italiano', 'radio');
-  await press(t('tabs.Devices'), 'tab');
+  await pressControl('Settings', 'tab');
+  await pressControl('Italiano', 'radio');
+  await pressControl(t('tabs.Devices'), 'tab');
 }
 
 /** Every text and accessibility label that is mounted. */
@@ -63,7 +63,7 @@ function createEnglishDetector() {
 async function visitEveryScreen(inspectScreen) {
   async function openScreens(...steps) {
     for (const [name, role] of steps) {
-      await press(name, role);
+      await pressControl(name, role);
       await advanceTime(1500);
       inspectScreen();
     }
@@ -129,14 +129,14 @@ test('dates use Italian names', async () => {
   await renderInItalian();
   await openDevice('Boiler room');
 
-  await press(t('tabs.Events'), 'tab');
+  await pressControl(t('tabs.Events'), 'tab');
 
   expect(await screen.findByText(/^sabato,? 13 marzo 2027$/i)).toBeOnTheScreen();
 });
 
 test('validation messages are Italian', async () => {
   await renderInItalian();
-  await press('Aggiungi tramite IP');
+  await pressControl('Aggiungi tramite IP');
 
   await fillField('Indirizzo IP', '300.1.1.1');
 

@@ -30,14 +30,14 @@ afterEach(async () => {
 });
 
 async function addByScan() {
-  await driver.press('Scan Bluetooth');
-  await driver.press(airHandler);
+  await driver.pressControl('Scan Bluetooth');
+  await driver.pressControl(airHandler);
 }
 
 async function addByIp() {
-  await driver.press('Add by IP');
+  await driver.pressControl('Add by IP');
   await driver.fillField('IP address', '192.168.1.61');
-  await driver.press('Test and save');
+  await driver.pressControl('Test and save');
 }
 
 /** Scrolls the virtualized list until the terminal's row is mounted. */
@@ -58,22 +58,22 @@ test.each([
 ])(
   'an output is scaled, forced and released over $transport',
   async ({ addDevice, serial, channel }) => {
-    const { press, fillField, waitForText, controlDevice } = driver;
+    const { pressControl, fillField, waitForText, controlDevice } = driver;
     await addDevice();
     await openPoint('AO 1');
     await fillField('Unit', '%');
     await fillField('Coefficient a', '0,1');
     await fillField('Value to force', '45');
-    await press(/^Force$/);
+    await pressControl(/^Force$/);
     await waitForText('Raw 450');
 
-    await press(/^Force$/);
+    await pressControl(/^Force$/);
     await waitForText('Forced 45.0');
     expect(await controlDevice(serial, 'getForces')).toMatchObject({
       [channel]: { rawValue: 450 },
     });
 
-    await press(/^Release$/);
+    await pressControl(/^Release$/);
     await waitForText('The automatic program drives this output.');
     expect(await controlDevice(serial, 'getForces')).toEqual({});
   },

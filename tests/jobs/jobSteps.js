@@ -4,7 +4,7 @@ import { createI18n } from '@i18n/createI18n';
 import { exportReport } from '@tests/screens/Report/reportHarness';
 import { downloadDocument } from '@tests/support/catalogSteps';
 import { confirmForce, makeUnreachable } from '@tests/support/pointActions';
-import { advanceTime, fillField, press, setPhoneState } from '@tests/support/renderApp';
+import { advanceTime, fillField, pressControl, setPhoneState } from '@tests/support/renderApp';
 
 // Each job starts and ends on the Devices tab.
 
@@ -12,40 +12,40 @@ export const WIFI_PASSWORD = 'boiler-house';
 export const HOLIDAY = { date: '2027-03-29', italianLabel: /29 marzo 2027/ };
 
 async function connectByScan(serial) {
-  await press(/^Scan/);
-  await press(new RegExp(serial));
+  await pressControl(/^Scan/);
+  await pressControl(new RegExp(serial));
   await advanceTime(1000);
 }
 
 /** Sets up a new controller's Wi-Fi, then opens its wiring guide in airplane mode. */
 export async function runInstallerJob(environment) {
   await connectByScan(SAMPLE_SERIALS.newController);
-  await press('Session menu');
-  await press('Wi-Fi setup');
-  await press('Plant-Room');
+  await pressControl('Session menu');
+  await pressControl('Wi-Fi setup');
+  await pressControl('Plant-Room');
   await fillField('Wi-Fi password', WIFI_PASSWORD);
-  await press('Send to controller');
+  await pressControl('Send to controller');
   await advanceTime(10_000);
-  await press('Continue over IP');
+  await pressControl('Continue over IP');
   await screen.findByText('FC-100 · 192.168.1.87 · Connected');
-  await press('Back');
+  await pressControl('Back');
 
-  await press('Catalog', 'tab');
-  await press('Identify from a photo');
-  await press('Take photo');
+  await pressControl('Catalog', 'tab');
+  await pressControl('Identify from a photo');
+  await pressControl('Take photo');
   await advanceTime(1000);
   await downloadDocument('Wiring guide');
   await setPhoneState(environment, { isAirplaneMode: true });
-  await press(/^Open, Wiring guide/);
+  await pressControl(/^Open, Wiring guide/);
   await setPhoneState(environment, { isAirplaneMode: false });
-  await press('Back');
-  await press('Back');
-  await press('Devices', 'tab');
+  await pressControl('Back');
+  await pressControl('Back');
+  await pressControl('Devices', 'tab');
 }
 
 async function pressMainButton(name) {
   await advanceTime(500);
-  await press(name);
+  await pressControl(name);
 }
 
 async function checkInputs(inputCount) {
@@ -70,51 +70,51 @@ async function loseAndRegainConnection(module) {
 /** Checks the 16 points of an IO-16, with one fault and one lost connection, and exports twice. */
 export async function runTechnicianJob({ site }) {
   await connectByScan(SAMPLE_SERIALS.airHandler);
-  await press('Next untested');
+  await pressControl('Next untested');
   await checkInputs(6);
-  for (let index = 0; index < 4; index += 1) await checkOutput(() => press('Force On'));
+  for (let index = 0; index < 4; index += 1) await checkOutput(() => pressControl('Force On'));
   await loseAndRegainConnection(site.getDevice(SAMPLE_SERIALS.airHandler));
   await fillField('Label', 'Départ; été');
   await fillField('Coefficient a', '0,1');
   await checkInputs(1);
-  await press('Fault', 'radio');
+  await pressControl('Fault', 'radio');
   await pressMainButton('Next untested');
   await checkInputs(2);
   for (let index = 0; index < 2; index += 1) {
-    await checkOutput(() => fillField('Value to force', '600').then(() => press('Force')));
+    await checkOutput(() => fillField('Value to force', '600').then(() => pressControl('Force')));
   }
 
-  await press('Report');
+  await pressControl('Report');
   await fillField('Site', 'Bât. A/B');
   await exportReport('CSV');
   await exportReport('PDF');
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
 }
 
 /** In Italian: builds a dashboard, adds a holiday and acknowledges an alarm. */
 export async function runOperatorJob() {
   const { t } = createI18n('it');
-  await press('Settings', 'tab');
-  await press('Italiano', 'radio');
-  await press(t('tabs.Devices'), 'tab');
-  await press(t('devices:addByIp'));
+  await pressControl('Settings', 'tab');
+  await pressControl('Italiano', 'radio');
+  await pressControl(t('tabs.Devices'), 'tab');
+  await pressControl(t('devices:addByIp'));
   await fillField(t('devices:fields.ip'), '192.168.1.50');
-  await press(t('devices:address.submit'));
+  await pressControl(t('devices:address.submit'));
 
-  await press(t('dashboard:addWidget'));
-  await press('Flow temperature');
-  await press(t('dashboard:form.add'));
+  await pressControl(t('dashboard:addWidget'));
+  await pressControl('Flow temperature');
+  await pressControl(t('dashboard:form.add'));
 
-  await press(t('tabs.Schedule'), 'tab');
-  await press(t('schedule:exception.add'));
-  await press(HOLIDAY.italianLabel, 'checkbox');
-  await press(t('schedule:exception.submit', { count: 1 }));
-  await press(t('schedule:write', { count: 1 }));
+  await pressControl(t('tabs.Schedule'), 'tab');
+  await pressControl(t('schedule:exception.add'));
+  await pressControl(HOLIDAY.italianLabel, 'checkbox');
+  await pressControl(t('schedule:exception.submit', { count: 1 }));
+  await pressControl(t('schedule:write', { count: 1 }));
 
-  await press(t('tabs.Events'), 'tab');
-  await press(t('events:acknowledge'));
+  await pressControl(t('tabs.Events'), 'tab');
+  await pressControl(t('events:acknowledge'));
   await fillField(t('events:initials.label'), 'GB');
-  await press(t('events:acknowledge'));
-  await press(t('back'));
+  await pressControl(t('events:acknowledge'));
+  await pressControl(t('back'));
 }

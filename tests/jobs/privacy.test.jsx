@@ -4,7 +4,7 @@ import { createFakeEnvironment } from '@dev/fakes/createFakeEnvironment';
 import { SAMPLE_PASSWORD } from '@dev/simulator/createSampleSite';
 import { DOCUMENTATION_HOST } from '@manufacturer/documentationHost';
 import { DeviceLinkError } from '@services/deviceLink/DeviceLinkError';
-import { fillField, launchApp, press } from '@tests/support/renderApp';
+import { fillField, launchApp, pressControl } from '@tests/support/renderApp';
 import { runInstallerJob, runOperatorJob, runTechnicianJob, WIFI_PASSWORD } from './jobSteps';
 
 const WRONG_PASSWORD = 'not-the-password';
@@ -25,14 +25,14 @@ jest.mock('@services/deviceLink/DeviceLinkError', () => {
 });
 
 async function addProtectedController() {
-  await press('Add by IP');
+  await pressControl('Add by IP');
   await fillField('IP address', '192.168.1.52');
   for (const password of [WRONG_PASSWORD, SAMPLE_PASSWORD]) {
     await fillField('Password (optional)', password);
-    await press('Test and save');
+    await pressControl('Test and save');
   }
   await screen.findByText('FC-200 · 192.168.1.52 · Connected');
-  await press('Back');
+  await pressControl('Back');
 }
 
 /** Runs every job, and returns all that the app sent, stored, logged and threw. */

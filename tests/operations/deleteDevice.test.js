@@ -26,16 +26,16 @@ beforeEach(async () => {
 });
 
 test('the records, the password and the report files are removed', async () => {
-  await waitForResult(session.connect());
-  await waitForResult(session.force(3, 1, null));
+  await waitForResult(session.connectDevice());
+  await waitForResult(session.forceOutput(3, 1, null));
   await harness.services.files.writeText(`${getReportDirectory(deviceId)}/report.csv`, 'DO 1');
   await waitForResult(deleteModule());
   expect(await listKeys(deviceId)).toEqual([]);
 });
 
 test('the session and its forces leave the session store', async () => {
-  await waitForResult(session.connect());
-  await waitForResult(session.force(3, 1, null));
+  await waitForResult(session.connectDevice());
+  await waitForResult(session.forceOutput(3, 1, null));
   await waitForResult(deleteModule());
   expect(harness.runtime.sessions.store.getState()).toEqual({});
   expect(harness.bleManager.listConnectedIds()).toEqual([]);
@@ -53,7 +53,7 @@ test.each([0, 10, 50, 90, 130, 170])(
   'a deletion %i ms into a connect leaves no record and no connection',
   async (delayMs) => {
     harness.delayDiskWrites(30);
-    session.connect().catch(() => {});
+    session.connectDevice().catch(() => {});
     await advanceTime(delayMs);
     await waitForResult(deleteModule());
     await advanceTime(20_000);
@@ -65,7 +65,7 @@ test.each([0, 10, 50, 90, 130, 170])(
 
 test('a closing screen can neither connect nor store anything', async () => {
   await waitForResult(deleteModule());
-  const error = await waitForRejection(session.connect());
+  const error = await waitForRejection(session.connectDevice());
   await harness.repositories.readings.updateCache(deviceId, () => ({}));
   expect([error.code, listMethods(device), await listKeys(deviceId)]).toEqual([
     'unreachable',
@@ -79,15 +79,15 @@ describe('a deletion that fails at the device record', () => {
     device = harness.chillers;
     session = await harness.connectDevice(device);
     deviceId = harness.getId(device);
-    await waitForResult(session.force(25, 1, null));
+    await waitForResult(session.forceOutput(25, 1, null));
     harness.failDisk('removeItem', ':device:');
     await waitForRejection(deleteModule());
     harness.repairDisk();
   });
 
   test('keeps earlier forces and still stores new ones', async () => {
-    await waitForResult(session.connect());
-    await waitForResult(session.force(26, 1, null));
+    await waitForResult(session.connectDevice());
+    await waitForResult(session.forceOutput(26, 1, null));
     await harness.restartApp();
     expect(harness.getSession(device).getState().forces).toMatchObject([
       { channel: 25, isOwn: true },

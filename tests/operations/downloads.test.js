@@ -21,10 +21,10 @@ beforeEach(async () => {
   runtime = await createRuntime(environment.services);
 });
 
-afterEach(() => runtime.dispose());
+afterEach(() => runtime.disposeRuntime());
 
 const listPaths = () => environment.services.files.listPaths();
-const listDownloads = () => runtime.repositories.downloads.load();
+const listDownloads = () => runtime.repositories.downloads.loadRecord();
 const getTransfer = () => runtime.transferStore.getState()[document.id];
 const setServerMode = (mode) => environment.documentationServer.store.setState({ mode });
 const waitUntilSettled = () => jest.advanceTimersByTimeAsync(2 * STALL_TIMEOUT_MS);
@@ -168,7 +168,7 @@ test('a launch deletes the partial download and the photo that a kill left', asy
   await environment.services.files.writeText('documents/partial/other.part', '%PDF-');
   await environment.services.photos.pickPhoto();
 
-  await (await createRuntime(environment.services)).dispose();
+  await (await createRuntime(environment.services)).disposeRuntime();
 
   expect(await listPaths()).toEqual([localPath]);
 });

@@ -123,12 +123,12 @@ describe('a saved serial', () => {
     expect(listDevices()).toMatchObject([
       { id, name: 'Chillers', transport: second, bleId: chillers.bleId, ip: chillers.ip },
     ]);
-    expect(repositories.points.get(id)[0].label).toBe('Flow switch');
+    expect(repositories.points.getRecord(id)[0].label).toBe('Flow switch');
   });
 
   test("keeps this phone's force at its new address", async () => {
     const session = await harness.connectDevice(harness.chillers);
-    await waitForResult(session.force(25, 1, null));
+    await waitForResult(session.forceOutput(25, 1, null));
     harness.site.reassignIp(harness.chillers.ip);
     await saveAndConnect(harness.chillers, 'ip', { expectedSerial: harness.chillers.serial });
     expect(session.getState().forces).toMatchObject([{ state: 'confirmed', isOwn: true }]);

@@ -7,14 +7,14 @@ import {
 } from '@tests/support/runtimeHarness';
 
 const harness = setUpRuntimeHarness();
-const getRecord = () => harness.repositories.devices.get(harness.getId(harness.chillers));
+const getRecord = () => harness.repositories.devices.getRecord(harness.getId(harness.chillers));
 const switchTo = (transport) => switchTransport(harness.runtime, getRecord().id, transport);
 
 test("a switch to IP closes Bluetooth and keeps this phone's force", async () => {
   const session = await harness.connectDevice(harness.chillers, { transport: 'ble' });
-  await waitForResult(session.force(25, 1, 900));
+  await waitForResult(session.forceOutput(25, 1, 900));
   await switchTo('ip');
-  await waitForResult(session.connect());
+  await waitForResult(session.connectDevice());
   expect(harness.bleManager.listConnectedIds()).toEqual([]);
   expect(session.getState().forces).toMatchObject([{ state: 'confirmed', isOwn: true }]);
 });
@@ -35,9 +35,9 @@ test('a serial that does not advertise leaves the IP session as it is', async ()
 test('a force that is delayed on IP has no effect after a release on Bluetooth', async () => {
   const session = await harness.connectDevice(harness.chillers);
   const deliverForce = interceptRequests(harness.chillers).delayNext('forceOutput');
-  await waitForRejection(session.force(25, 1, null));
+  await waitForRejection(session.forceOutput(25, 1, null));
   await switchTo('ble');
-  await waitForResult(session.release(25));
+  await waitForResult(session.releaseOutput(25));
   deliverForce();
   expect(harness.chillers.getForces()).toEqual({});
 });

@@ -7,11 +7,11 @@ let runtime;
 let deviceId;
 let controller;
 
-async function connect(eventCount) {
+async function connectWithEvents(eventCount) {
   ({ runtime, deviceId, controller } = await connectController({ eventCount }));
 }
 
-const getLog = () => runtime.repositories.eventLogs.get(deviceId);
+const getLog = () => runtime.repositories.eventLogs.getRecord(deviceId);
 
 /** Calls `action` when the controller has executed its `requestNumber`th request from now. */
 function runAtRequest(requestNumber, action) {
@@ -24,10 +24,10 @@ function runAtRequest(requestNumber, action) {
   });
 }
 
-afterEach(() => runtime.dispose());
+afterEach(() => runtime.disposeRuntime());
 
 test('a backlog of several batches ends with the newest 2,000 events', async () => {
-  await connect(2_500);
+  await connectWithEvents(2_500);
 
   await syncEvents(runtime, deviceId);
 
@@ -36,7 +36,7 @@ test('a backlog of several batches ends with the newest 2,000 events', async () 
 });
 
 test('a later sync resumes from the stored cursor', async () => {
-  await connect(1_000);
+  await connectWithEvents(1_000);
   await syncEvents(runtime, deviceId);
   controller.raiseEvent();
   controller.requestLog.length = 0;
@@ -48,7 +48,7 @@ test('a later sync resumes from the stored cursor', async () => {
 });
 
 test('a sync that finds no change writes nothing', async () => {
-  await connect(3);
+  await connectWithEvents(3);
   await syncEvents(runtime, deviceId);
   const setItem = jest.spyOn(runtime.services.storage, 'setItem');
 
@@ -58,7 +58,7 @@ test('a sync that finds no change writes nothing', async () => {
 });
 
 test('the pages read before a connection loss are kept', async () => {
-  await connect(900);
+  await connectWithEvents(900);
   runAtRequest(3, () => controller.setMode('unreachable'));
 
   await expect(syncEvents(runtime, deviceId)).rejects.toMatchObject({ code: 'unreachable' });
@@ -67,7 +67,7 @@ test('the pages read before a connection loss are kept', async () => {
 });
 
 test('a backlog stops after one batch when shouldContinue is false', async () => {
-  await connect(2_500);
+  await connectWithEvents(2_500);
 
   await syncEvents(runtime, deviceId, { shouldContinue: () => false });
 
@@ -75,7 +75,7 @@ test('a backlog stops after one batch when shouldContinue is false', async () =>
 });
 
 test('a batch that another sync has overtaken is ignored', async () => {
-  await connect(3);
+  await connectWithEvents(3);
   await syncEvents(runtime, deviceId);
   const currentLog = getLog();
   const batch = { startCursor: null, logId: 'old', cursor: 'old', events: [] };
@@ -86,7 +86,7 @@ test('a batch that another sync has overtaken is ignored', async () => {
 });
 
 test('a sync in flight does not undo an acknowledgment', async () => {
-  await connect(0);
+  await connectWithEvents(0);
   const { eventId } = controller.raiseEvent();
   await syncEvents(runtime, deviceId);
   const [alarm] = getLog().events;

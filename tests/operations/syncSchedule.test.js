@@ -17,7 +17,7 @@ beforeEach(async () => {
   );
 });
 
-afterEach(() => runtime.dispose());
+afterEach(() => runtime.disposeRuntime());
 
 test('a read that finds no change writes nothing', async () => {
   const setItem = jest.spyOn(runtime.services.storage, 'setItem');
@@ -46,7 +46,7 @@ test('a confirmed write ends the draft even when the phone cannot store that', a
 
 test('a conflict without a newer revision is an error, so that no caller retries forever', async () => {
   jest
-    .spyOn(runtime.sessions.getSession(deviceId), 'request')
+    .spyOn(runtime.sessions.getSession(deviceId), 'sendRequest')
     .mockRejectedValueOnce(new DeviceLinkError('conflict', 'revisionConflict'));
 
   await expect(writeScheduleDraft(runtime, deviceId, getChannel())).rejects.toMatchObject({

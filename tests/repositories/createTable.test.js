@@ -21,28 +21,28 @@ beforeEach(() => {
 
 describe('writing', () => {
   test('a record is stored with its format version', async () => {
-    await table.update('a', appendNote('first'));
+    await table.updateRecord('a', appendNote('first'));
     expect(JSON.parse(await storage.getItem(KEY))).toEqual({ formatVersion: 1, value: ['first'] });
   });
 
   test('an edit is not published while it is being written', async () => {
     let valueDuringWrite;
     jest.spyOn(storage, 'setItem').mockImplementation(async () => {
-      valueDuringWrite = table.get('a');
+      valueDuringWrite = table.getRecord('a');
     });
-    await table.update('a', appendNote('first'));
-    expect([valueDuringWrite, table.get('a')]).toEqual([[], ['first']]);
+    await table.updateRecord('a', appendNote('first'));
+    expect([valueDuringWrite, table.getRecord('a')]).toEqual([[], ['first']]);
   });
 
   test('concurrent updates lose nothing', async () => {
-    await Promise.all(['first', 'second'].map((note) => table.update('a', appendNote(note))));
-    expect(await openTable().load('a')).toEqual(['first', 'second']);
+    await Promise.all(['first', 'second'].map((note) => table.updateRecord('a', appendNote(note))));
+    expect(await openTable().loadRecord('a')).toEqual(['first', 'second']);
   });
 
   test('an update of a record that is not loaded builds on the stored one', async () => {
-    await table.update('a', appendNote('first'));
-    await openTable().update('a', appendNote('second'));
-    expect(await openTable().load('a')).toEqual(['first', 'second']);
+    await table.updateRecord('a', appendNote('first'));
+    await openTable().updateRecord('a', appendNote('second'));
+    expect(await openTable().loadRecord('a')).toEqual(['first', 'second']);
   });
 
   test('an unchanged value is not written', async () => {
@@ -51,8 +51,8 @@ describe('writing', () => {
   });
 
   test('a removal spares an id with the same prefix', async () => {
-    await Promise.all(['a', 'ab'].map((id) => table.update(id, appendNote('first'))));
-    await table.remove('a');
+    await Promise.all(['a', 'ab'].map((id) => table.updateRecord(id, appendNote('first'))));
+    await table.removeRecord('a');
     expect(await storage.getAllKeys()).toEqual(['ferrule:notes:ab']);
   });
 });
@@ -61,21 +61,21 @@ describe('a full disk', () => {
   let setItem;
 
   beforeEach(async () => {
-    await table.update('a', appendNote('first'));
+    await table.updateRecord('a', appendNote('first'));
     setItem = jest.spyOn(storage, 'setItem').mockImplementation(failOperation);
   });
 
   test('an edit is rejected and not shown', async () => {
-    await expect(table.update('a', appendNote('second'))).rejects.toMatchObject({
+    await expect(table.updateRecord('a', appendNote('second'))).rejects.toMatchObject({
       code: 'storageFailed',
     });
-    expect(table.get('a')).toEqual(['first']);
+    expect(table.getRecord('a')).toEqual(['first']);
   });
 
   test('data from a device is shown, and the failure is reported once', async () => {
     await table.updateCache('a', appendNote('second'));
     await table.updateCache('a', appendNote('third'));
-    expect(table.get('a')).toEqual(['first', 'second', 'third']);
+    expect(table.getRecord('a')).toEqual(['first', 'second', 'third']);
     expect(reportProblem.mock.calls).toEqual([
       [{ type: 'writeFailed', recordType: 'notes', id: 'a' }],
     ]);
@@ -83,7 +83,7 @@ describe('a full disk', () => {
 
   test('an update to a value that is shown but not stored is rejected', async () => {
     await table.updateCache('a', appendNote('second'));
-    await expect(table.update('a', (notes) => notes)).rejects.toMatchObject({
+    await expect(table.updateRecord('a', (notes) => notes)).rejects.toMatchObject({
       code: 'storageFailed',
     });
   });
@@ -92,7 +92,7 @@ describe('a full disk', () => {
     await table.updateCache('a', appendNote('second'));
     setItem.mockRestore();
     await table.updateCache('a', (notes) => notes);
-    expect(await openTable().load('a')).toEqual(['first', 'second']);
+    expect(await openTable().loadRecord('a')).toEqual(['first', 'second']);
   });
 });
 
@@ -105,7 +105,7 @@ describe.each([
   beforeEach(() => storage.setItem(KEY, text));
 
   test('is reported and shown as the default value', async () => {
-    expect(await table.load('a')).toEqual([]);
+    expect(await table.loadRecord('a')).toEqual([]);
     expect(reportProblem).toHaveBeenCalledWith({
       type: 'unreadable',
       recordType: 'notes',
@@ -114,14 +114,14 @@ describe.each([
   });
 
   test('is never overwritten, and later edits are kept beside it', async () => {
-    await table.update('a', appendNote('first'));
+    await table.updateRecord('a', appendNote('first'));
     expect(await storage.getItem(KEY)).toBe(text);
-    expect(await openTable().load('a')).toEqual(['first']);
+    expect(await openTable().loadRecord('a')).toEqual(['first']);
   });
 
   test('is removed together with the later edits', async () => {
-    await table.update('a', appendNote('first'));
-    await table.remove('a');
+    await table.updateRecord('a', appendNote('first'));
+    await table.removeRecord('a');
     expect(await storage.getAllKeys()).toEqual([]);
   });
 });
@@ -130,12 +130,12 @@ describe('a failing read', () => {
   let getItem;
 
   beforeEach(async () => {
-    await openTable().update('a', appendNote('first'));
+    await openTable().updateRecord('a', appendNote('first'));
     getItem = jest.spyOn(storage, 'getItem').mockImplementation(failOperation);
   });
 
   test('is reported and shown as the default value', async () => {
-    expect(await table.load('a')).toEqual([]);
+    expect(await table.loadRecord('a')).toEqual([]);
     expect(reportProblem).toHaveBeenCalledWith({
       type: 'unreadable',
       recordType: 'notes',
@@ -144,16 +144,16 @@ describe('a failing read', () => {
   });
 
   test('rejects an edit', async () => {
-    await expect(table.update('a', appendNote('second'))).rejects.toMatchObject({
+    await expect(table.updateRecord('a', appendNote('second'))).rejects.toMatchObject({
       code: 'storageFailed',
     });
   });
 
   test('does not let data from a device overwrite the record', async () => {
-    await table.load('a');
+    await table.loadRecord('a');
     await table.updateCache('a', appendNote('second'));
     getItem.mockRestore();
     await table.updateCache('a', appendNote('third'));
-    expect(await openTable().load('a')).toEqual(['first', 'third']);
+    expect(await openTable().loadRecord('a')).toEqual(['first', 'third']);
   });
 });

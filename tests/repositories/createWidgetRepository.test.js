@@ -7,8 +7,8 @@ const [GAUGE] = BOILER_ROOM_WIDGETS;
 /** Stores `widgets`, then loads them as the next launch does. */
 async function reloadWidgets(widgets) {
   const { services } = createFakeEnvironment();
-  await createRepositories(services).widgets.update('device', () => widgets);
-  return createRepositories(services).widgets.load('device');
+  await createRepositories(services).widgets.updateRecord('device', () => widgets);
+  return createRepositories(services).widgets.loadRecord('device');
 }
 
 test('widgets of every type are read back whole', async () => {

@@ -8,7 +8,7 @@ const harness = setUpRuntimeHarness();
 let moduleId;
 
 async function loadLabel(deviceId, channel) {
-  return findByChannel(await harness.repositories.points.load(deviceId), channel)?.label;
+  return findByChannel(await harness.repositories.points.loadRecord(deviceId), channel)?.label;
 }
 
 beforeEach(async () => {
@@ -16,16 +16,16 @@ beforeEach(async () => {
   await harness.addDevice(harness.boilerRoom);
   moduleId = harness.getId(harness.airHandler);
   await harness.repositories.points.savePoint(moduleId, 7, { label: 'Supply fan' });
-  await harness.repositories.settings.save({ initials: 'AB' });
-  await waitForResult(session.force(7, 1, null));
-  await session.disconnect();
+  await harness.repositories.settings.saveSettings({ initials: 'AB' });
+  await waitForResult(session.forceOutput(7, 1, null));
+  await session.disconnectDevice();
 });
 
 async function summarizeRecords() {
   const { devices, settings } = harness.repositories;
   return {
     hasController: Boolean(devices.findBySerial(harness.boilerRoom.serial)),
-    initials: settings.get().initials,
+    initials: settings.getSettings().initials,
     label: await loadLabel(moduleId, 7),
     forceCount: harness.getSession(harness.airHandler).getState().forces.length,
   };
@@ -65,7 +65,7 @@ describe('one corrupt record', () => {
       await harness.disk.setItem(key, corruptText);
       await harness.restartApp();
       const session = harness.getSession(harness.airHandler);
-      await waitForResult(session.connect());
+      await waitForResult(session.connectDevice());
       expect(session.getState().forces).toMatchObject([{ channel: 7, state: 'confirmed' }]);
       expect(await harness.disk.getItem(key)).toBe(corruptText);
     },
@@ -77,14 +77,14 @@ describe('a full disk', () => {
     const session = await harness.addDevice(harness.chillers);
     const id = harness.getId(harness.chillers);
     harness.phone.setState({ isDiskFull: true });
-    await waitForResult(session.connect());
-    expect(harness.repositories.points.get(id)).toHaveLength(64);
+    await waitForResult(session.connectDevice());
+    expect(harness.repositories.points.getRecord(id)).toHaveLength(64);
     expect(harness.listProblems()).toEqual([{ type: 'writeFailed', recordType: 'points', id }]);
   });
 
   test('loses nothing that was stored', async () => {
     harness.phone.setState({ isDiskFull: true });
-    await waitForResult(harness.getSession(harness.airHandler).connect());
+    await waitForResult(harness.getSession(harness.airHandler).connectDevice());
     await harness.repositories.points.savePoint(moduleId, 7, { label: 'Pump' }).catch(() => {});
     await advanceTime(200_000);
     await harness.restartApp();
@@ -95,7 +95,7 @@ describe('a full disk', () => {
 test('labels survive a connect during which they cannot be read', async () => {
   await harness.restartApp();
   harness.failDisk('getItem', ':points:');
-  await waitForResult(harness.getSession(harness.airHandler).connect());
+  await waitForResult(harness.getSession(harness.airHandler).connectDevice());
   harness.repairDisk();
   await harness.repositories.points.savePoint(moduleId, 8, { label: 'Return fan' });
   await harness.restartApp();
@@ -111,10 +111,10 @@ describe('a kill during a write', () => {
     const endpoint = { transport: 'ble', bleId: protectedModule.bleId };
     const id = await saveDevice(runtime, { endpoint, password: SAMPLE_PASSWORD });
     const session = runtime.sessions.getSession(id);
-    await session.connect();
+    await session.connectDevice();
     await runtime.repositories.points.savePoint(id, 3, { label: 'Pump' });
-    await session.force(3, 1, null);
-    await session.disconnect();
+    await session.forceOutput(3, 1, null);
+    await session.disconnectDevice();
     await deleteDevice(runtime, id);
   }
 
@@ -123,7 +123,7 @@ describe('a kill during a write', () => {
     let writeCount = 0;
     harness.waitForDisk = (method) => {
       if (!['setItem', 'removeItem'].includes(method)) return;
-      if (writeCount === killIndex) harness.kill();
+      if (writeCount === killIndex) harness.killProcess();
       writeCount += 1;
     };
     runModuleLifeCycle().catch(() => {});

@@ -2,17 +2,17 @@ import { createFakeEnvironment } from '@dev/fakes/createFakeEnvironment';
 import { createRuntime } from '@operations/createRuntime';
 import storedItems from '@tests/fixtures/storage-format-1.json';
 
-const REPOSITORY_NAMES = {
-  device: 'devices',
-  downloads: 'downloads',
-  eventLog: 'eventLogs',
-  forces: 'forces',
-  points: 'points',
-  readings: 'readings',
-  reports: 'reports',
-  schedule: 'schedules',
-  settings: 'settings',
-  widgets: 'widgets',
+const RECORD_LOADERS = {
+  device: ({ devices }, id) => devices.loadRecord(id),
+  downloads: ({ downloads }) => downloads.loadRecord(),
+  eventLog: ({ eventLogs }, id) => eventLogs.loadRecord(id),
+  forces: ({ forces }, id) => forces.loadRecord(id),
+  points: ({ points }, id) => points.loadRecord(id),
+  readings: ({ readings }, id) => readings.loadRecord(id),
+  reports: ({ reports }, id) => reports.loadRecord(id),
+  schedule: ({ schedules }, id) => schedules.loadRecord(id),
+  settings: ({ settings }) => settings.loadSettings(),
+  widgets: ({ widgets }, id) => widgets.loadRecord(id),
 };
 
 let runtime;
@@ -23,19 +23,19 @@ beforeEach(async () => {
   runtime = await createRuntime(services);
 });
 
-afterEach(() => runtime.dispose());
+afterEach(() => runtime.disposeRuntime());
 
 test('the fixture holds every record type', () => {
   const recordTypes = new Set(Object.keys(storedItems).map((key) => key.split(':')[1]));
 
-  expect([...recordTypes].sort()).toEqual(Object.keys(REPOSITORY_NAMES));
+  expect([...recordTypes].sort()).toEqual(Object.keys(RECORD_LOADERS));
 });
 
 test('every record of format 1 opens whole', async () => {
   for (const [key, text] of Object.entries(storedItems)) {
     const [, recordType, id] = key.split(':');
 
-    const value = await runtime.repositories[REPOSITORY_NAMES[recordType]].load(id);
+    const value = await RECORD_LOADERS[recordType](runtime.repositories, id);
 
     expect({ key, value }).toEqual({ key, value: JSON.parse(text).value });
   }

@@ -14,7 +14,7 @@ describe('session states', () => {
   test('a session goes from idle through connecting to connected', async () => {
     const session = await harness.addDevice(harness.airHandler);
     const states = [session.getState().state];
-    const connecting = session.connect();
+    const connecting = session.connectDevice();
     states.push(session.getState().state);
     await waitForResult(connecting);
     expect([...states, session.getState().state]).toEqual(['idle', 'connecting', 'connected']);
@@ -28,7 +28,7 @@ describe('session states', () => {
 
   test('concurrent connects share one link', async () => {
     const session = await harness.addDevice(harness.airHandler);
-    await waitForResult(Promise.all([session.connect(), session.connect()]));
+    await waitForResult(Promise.all([session.connectDevice(), session.connectDevice()]));
     expect(countRequests(harness.airHandler, 'openSession')).toBe(1);
   });
 
@@ -40,7 +40,7 @@ describe('session states', () => {
 
   test('a disconnected session stays idle and sends nothing', async () => {
     const session = await harness.connectDevice(harness.airHandler);
-    await session.disconnect();
+    await session.disconnectDevice();
     harness.airHandler.requestLog.length = 0;
     await advanceTime(60_000);
     expect(session.getState().state).toBe('idle');
@@ -49,9 +49,9 @@ describe('session states', () => {
 
   test('a disconnect cancels the attempt in progress', async () => {
     const session = await harness.addDevice(harness.airHandler);
-    const rejection = session.connect().catch((error) => error);
+    const rejection = session.connectDevice().catch((error) => error);
     await advanceTime(20);
-    await session.disconnect();
+    await session.disconnectDevice();
     await advanceTime(10_000);
     expect((await rejection).code).toBe('unreachable');
     expect(session.getState()).toMatchObject({ state: 'idle', error: null });
@@ -80,32 +80,32 @@ describe('session states', () => {
     harness.waitForDisk = (method, key) => {
       if (method === 'setItem' && key.includes(':device:')) harness.airHandler.dropBluetooth();
     };
-    expect((await waitForRejection(session.connect()))?.code).toBe('unreachable');
+    expect((await waitForRejection(session.connectDevice()))?.code).toBe('unreachable');
   });
 
   test('a method that the transport lacks leaves the session connected', async () => {
     const session = await harness.connectDevice(harness.boilerRoom, { transport: 'ble' });
-    const error = await waitForRejection(session.request((link) => link.readSchedule()));
+    const error = await waitForRejection(session.sendRequest((link) => link.readSchedule()));
     expect([error.code, session.getState().state]).toEqual(['unsupportedMethod', 'connected']);
   });
 
   test('a denied Bluetooth permission is named in the session error', async () => {
     const session = await harness.addDevice(harness.airHandler);
     harness.phone.setState({ hasBluetoothPermission: false });
-    await waitForRejection(session.connect());
+    await waitForRejection(session.connectDevice());
     expect(session.getState().error.details.reason).toBe('bluetoothUnauthorized');
   });
 
   test('a firmware update is saved on connect', async () => {
     await harness.connectDevice(harness.boilerRoom, { firmware: '3.0.0' });
-    const device = harness.repositories.devices.get(harness.getId(harness.boilerRoom));
+    const device = harness.repositories.devices.getRecord(harness.getId(harness.boilerRoom));
     expect(device.firmware).toBe('3.2.0');
   });
 
   test('a disposed runtime does not connect', async () => {
     const session = await harness.addDevice(harness.chillers);
-    await harness.runtime.dispose();
-    await waitForRejection(session.connect());
+    await harness.runtime.disposeRuntime();
+    await waitForRejection(session.connectDevice());
     expect(listMethods(harness.chillers)).toEqual([]);
   });
 });
@@ -222,16 +222,16 @@ describe('identity', () => {
   test('another module at the address is neither read, forced nor released', async () => {
     const session = await harness.connectDevice(harness.chillers);
     harness.site.reassignIp(harness.chillers.ip);
-    await waitForRejection(session.force(25, 1, 900));
+    await waitForRejection(session.forceOutput(25, 1, 900));
     await waitForResult(session.releaseAll());
     expect(new Set(listMethods(harness.site.spareModule))).toEqual(new Set(['openSession']));
   });
 
   test('a changed Bluetooth id is found by serial and saved', async () => {
     const session = await harness.addDevice(harness.airHandler, { bleId: 'previous-id' });
-    await waitForRejection(session.connect());
+    await waitForRejection(session.connectDevice());
     await advanceTime(2000);
-    const device = harness.repositories.devices.get(harness.getId(harness.airHandler));
+    const device = harness.repositories.devices.getRecord(harness.getId(harness.airHandler));
     expect([session.getState().state, device.bleId]).toEqual([
       'connected',
       harness.airHandler.bleId,
@@ -240,8 +240,8 @@ describe('identity', () => {
 
   test("a changed Bluetooth id is also found on the user's retry", async () => {
     const session = await harness.addDevice(harness.airHandler, { bleId: 'previous-id' });
-    await session.connect().catch(() => {});
-    await waitForResult(session.connect());
+    await session.connectDevice().catch(() => {});
+    await waitForResult(session.connectDevice());
     expect(session.getState().state).toBe('connected');
   });
 });

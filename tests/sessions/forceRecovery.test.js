@@ -14,7 +14,7 @@ describe.each(['ble', 'ip'])('force recovery on transport=%s', (transport) => {
   let requests;
   const getSession = () => harness.getSession(device);
   const getForces = () => getSession().getState().forces;
-  const forceOutput = () => getSession().force(25, 1, null);
+  const forceOutput = () => getSession().forceOutput(25, 1, null);
 
   beforeEach(async () => {
     device = harness.chillers;
@@ -98,9 +98,9 @@ describe.each(['ble', 'ip'])('force recovery on transport=%s', (transport) => {
     });
 
     test("the earlier force is still this phone's when its change never arrived", async () => {
-      await waitForResult(getSession().force(57, 100, 3600));
+      await waitForResult(getSession().forceOutput(57, 100, 3600));
       requests.delayNext('forceOutput');
-      await waitForRejection(getSession().force(57, 200, 900));
+      await waitForRejection(getSession().forceOutput(57, 200, 900));
       await advanceTime(1000);
       expect(getForces()).toMatchObject([{ rawValue: 100, state: 'confirmed', isOwn: true }]);
     });
@@ -111,13 +111,13 @@ describe.each(['ble', 'ip'])('force recovery on transport=%s', (transport) => {
       await waitForResult(forceOutput());
       await harness.restartApp();
       expect(getForces()).toMatchObject([{ channel: 25, state: 'unknown', isOwn: true }]);
-      await waitForResult(getSession().connect());
+      await waitForResult(getSession().connectDevice());
       expect(getForces()).toMatchObject([{ state: 'confirmed', isOwn: true }]);
     });
 
     test('a force is unknown after a kill at the moment of its execution', async () => {
       requests.interceptNext('forceOutput', ({ deliver }) => {
-        queueMicrotask(harness.kill);
+        queueMicrotask(harness.killProcess);
         return deliver();
       });
       forceOutput().catch(() => {});
@@ -129,7 +129,7 @@ describe.each(['ble', 'ip'])('force recovery on transport=%s', (transport) => {
 
     test('a released force does not return', async () => {
       await waitForResult(forceOutput());
-      await waitForResult(getSession().release(25));
+      await waitForResult(getSession().releaseOutput(25));
       await harness.restartApp();
       expect(getForces()).toEqual([]);
     });
@@ -137,9 +137,9 @@ describe.each(['ble', 'ip'])('force recovery on transport=%s', (transport) => {
     test('only a force that is newer than the prompt is prompted for again', async () => {
       await waitForResult(forceOutput());
       await getSession().markForcesPrompted();
-      await waitForResult(getSession().force(26, 1, null));
+      await waitForResult(getSession().forceOutput(26, 1, null));
       await harness.restartApp();
-      await waitForResult(getSession().connect());
+      await waitForResult(getSession().connectDevice());
       expect(getForces().map(({ hasPrompted }) => hasPrompted)).toEqual([true, false]);
     });
 
@@ -148,7 +148,7 @@ describe.each(['ble', 'ip'])('force recovery on transport=%s', (transport) => {
       harness.failDisk('getItem', ':forces:');
       await harness.restartApp();
       harness.repairDisk();
-      await waitForResult(getSession().connect());
+      await waitForResult(getSession().connectDevice());
       expect(getForces()).toMatchObject([{ channel: 25, isOwn: true }]);
     });
   });
@@ -157,7 +157,7 @@ describe.each(['ble', 'ip'])('force recovery on transport=%s', (transport) => {
     test('has no effect after its release', async () => {
       const deliverForce = requests.delayNext('forceOutput');
       await waitForRejection(forceOutput());
-      await waitForResult(getSession().release(25));
+      await waitForResult(getSession().releaseOutput(25));
       deliverForce();
       expect(device.getForces()).toEqual({});
     });
@@ -172,12 +172,12 @@ describe.each(['ble', 'ip'])('force recovery on transport=%s', (transport) => {
       requests.setHandler(({ method, deliver }) => {
         if (method !== 'forceOutput' || expiredCount-- > 0) return deliver();
         deliverForce = deliver;
-        queueMicrotask(harness.kill);
+        queueMicrotask(harness.killProcess);
       });
       forceOutput().catch(() => {});
       await advanceTime(1000);
       await harness.restartApp();
-      await waitForResult(getSession().release(25));
+      await waitForResult(getSession().releaseOutput(25));
       deliverForce();
       expect(device.getForces()).toEqual({});
     });
@@ -185,10 +185,10 @@ describe.each(['ble', 'ip'])('force recovery on transport=%s', (transport) => {
     test("is this phone's when it arrives before the reconnect", async () => {
       harness.phone.setState({ appState: 'background' });
       const deliverForce = requests.delayNext('forceOutput');
-      await waitForRejection(getSession().force(25, 1, 900));
+      await waitForRejection(getSession().forceOutput(25, 1, 900));
       await advanceTime(200_000);
       deliverForce();
-      await waitForResult(getSession().connect());
+      await waitForResult(getSession().connectDevice());
       expect(getForces()).toMatchObject([{ state: 'confirmed', isOwn: true }]);
     });
   });

@@ -16,7 +16,7 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
   let session;
   const getForces = () => session.getState().forces;
   const getPoint = (channel) =>
-    findByChannel(harness.repositories.points.get(harness.getId(device)), channel);
+    findByChannel(harness.repositories.points.getRecord(harness.getId(device)), channel);
 
   beforeEach(async () => {
     device = harness.chillers;
@@ -24,7 +24,7 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
   });
 
   test('a force is pending, then confirmed by its response', async () => {
-    const forcing = session.force(57, 450, 900);
+    const forcing = session.forceOutput(57, 450, 900);
     expect(getForces()).toMatchObject([{ channel: 57, state: 'pending' }]);
     await waitForResult(forcing);
     expect(getForces()).toMatchObject([{ rawValue: 450, state: 'confirmed', isOwn: true }]);
@@ -32,13 +32,13 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
   });
 
   test('a force to 0 is a force', async () => {
-    await waitForResult(session.force(26, 0, null));
+    await waitForResult(session.forceOutput(26, 0, null));
     expect(device.getForces()).toEqual({ 26: { rawValue: 0, remainingSeconds: null } });
     expect(getForces()).toMatchObject([{ channel: 26, rawValue: 0, isOwn: true }]);
   });
 
   test('a force without a duration lasts 15 minutes', async () => {
-    await waitForResult(session.force(25, 1));
+    await waitForResult(session.forceOutput(25, 1));
     expect(device.getForces()[25].remainingSeconds).toBe(900);
     expect(getForces()).toMatchObject([{ isOwn: true }]);
   });
@@ -48,22 +48,24 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
     [0.5, 900],
     [1, NaN],
   ])('rawValue=%s with durationSeconds=%s is not recorded', async (rawValue, durationSeconds) => {
-    const rejection = waitForRejection(session.force(25, rawValue, durationSeconds));
+    const rejection = waitForRejection(session.forceOutput(25, rawValue, durationSeconds));
     expect(getForces()).toEqual([]);
     expect((await rejection).code).toBe('invalidForce');
   });
 
   test('a double tap sends one force', async () => {
-    await waitForResult(Promise.all([session.force(25, 1, 900), session.force(25, 1, 900)]));
+    await waitForResult(
+      Promise.all([session.forceOutput(25, 1, 900), session.forceOutput(25, 1, 900)]),
+    );
     expect(countRequests(device, 'forceOutput')).toBe(1);
   });
 
   test('commands on one output keep their order', async () => {
     await waitForResult(
       Promise.all([
-        session.force(57, 100, null),
-        session.release(57),
-        session.force(57, 100, null),
+        session.forceOutput(57, 100, null),
+        session.releaseOutput(57),
+        session.forceOutput(57, 100, null),
       ]),
     );
     expect(device.requestLog.slice(-3).map(({ method }) => method)).toEqual([
@@ -76,7 +78,7 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
   test('a force on a lost session is neither recorded nor sent later', async () => {
     device.setMode('unreachable');
     await advanceTime(16_000);
-    await waitForRejection(session.force(25, 1, null));
+    await waitForRejection(session.forceOutput(25, 1, null));
     expect(getForces()).toEqual([]);
     device.setMode('normal');
     await advanceTime(6000);
@@ -85,20 +87,20 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
 
   test('a refused force leaves no record', async () => {
     device.setMode('refusing');
-    const error = await waitForRejection(session.force(25, 1, 900));
+    const error = await waitForRejection(session.forceOutput(25, 1, 900));
     expect([error.code, getForces()]).toEqual(['rejected', []]);
   });
 
   test('a refused change keeps the earlier force', async () => {
-    await waitForResult(session.force(57, 100, null));
-    await waitForRejection(session.force(57, 5000, null));
+    await waitForResult(session.forceOutput(57, 100, null));
+    await waitForRejection(session.forceOutput(57, 5000, null));
     expect(getForces()).toMatchObject([{ rawValue: 100, isOwn: true }]);
   });
 
   test('a poll in flight does not settle a force', async () => {
     const reading = session.readPoints();
     await advanceTime(1);
-    const forcing = session.force(25, 1, null);
+    const forcing = session.forceOutput(25, 1, null);
     await waitForResult(reading);
     expect(getForces()).toMatchObject([{ channel: 25, state: 'pending' }]);
     await waitForResult(forcing);
@@ -107,7 +109,7 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
   test('a status check in flight does not settle a force', async () => {
     let forcing;
     interceptRequests(device).interceptNext('getStatus', ({ deliver }) => {
-      forcing = session.force(25, 1, null);
+      forcing = session.forceOutput(25, 1, null);
       return deliver();
     });
     await advanceTime(15_500);
@@ -116,7 +118,7 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
   });
 
   test('the end of a timed force is reported', async () => {
-    await waitForResult(session.force(25, 1, 900));
+    await waitForResult(session.forceOutput(25, 1, 900));
     await advanceTime(916_000);
     expect(session.getState()).toMatchObject({
       forces: [],
@@ -125,14 +127,14 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
   });
 
   test("the phone's countdown does not end a force", async () => {
-    await waitForResult(session.force(25, 1, 900));
-    await session.disconnect();
+    await waitForResult(session.forceOutput(25, 1, 900));
+    await session.disconnectDevice();
     await advanceTime(3_600_000);
     expect(getForces()).toMatchObject([{ channel: 25, state: 'unknown' }]);
   });
 
   test('a reboot is reported as the end of the force', async () => {
-    await waitForResult(session.force(25, 1, null));
+    await waitForResult(session.forceOutput(25, 1, null));
     device.reboot();
     await advanceTime(16_000);
     expect(session.getState()).toMatchObject({
@@ -143,7 +145,7 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
   });
 
   test("a force is still this phone's after a 10-minute suspension", async () => {
-    await waitForResult(session.force(25, 1, 900));
+    await waitForResult(session.forceOutput(25, 1, 900));
     harness.suspendApp(600_000);
     await advanceTime(1000);
     expect(getForces()).toMatchObject([{ state: 'confirmed', isOwn: true }]);
@@ -156,7 +158,7 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
   });
 
   test("another phone's force in place of this phone's is reported", async () => {
-    await waitForResult(session.force(57, 100, null));
+    await waitForResult(session.forceOutput(57, 100, null));
     device.setForce(57, 200);
     await waitForResult(session.readPoints());
     expect(session.getState()).toMatchObject({
@@ -167,19 +169,19 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
 
   test('an output that does not follow its force is flagged', async () => {
     device.setManualOverride(25, 0);
-    await waitForResult(session.force(25, 1, null));
+    await waitForResult(session.forceOutput(25, 1, null));
     expect(isForceOverridden(getForces()[0], session.getState().readings[25])).toBe(true);
   });
 
   test('a matching read-back verifies the output, also after the release', async () => {
-    await waitForResult(session.force(25, 1, null));
-    await waitForResult(session.release(25));
+    await waitForResult(session.forceOutput(25, 1, null));
+    await waitForResult(session.releaseOutput(25));
     expect(getPoint(25).forceVerifiedAt).toEqual(expect.any(Number));
   });
 
   test('an overridden output is verified only once it follows', async () => {
     device.setManualOverride(25, 0);
-    await waitForResult(session.force(25, 1, null));
+    await waitForResult(session.forceOutput(25, 1, null));
     expect(getPoint(25).forceVerifiedAt).toBeNull();
     device.setManualOverride(25, null);
     await waitForResult(session.readPoint(25));
@@ -188,7 +190,7 @@ describe.each(['ble', 'ip'])('forcing on transport=%s', (transport) => {
 
   test('an output with a fault is not verified', async () => {
     device.setFault(57, 'openLoop');
-    await waitForResult(session.force(57, 0, null));
+    await waitForResult(session.forceOutput(57, 0, null));
     expect(getPoint(57).forceVerifiedAt).toBeNull();
   });
 

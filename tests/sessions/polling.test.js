@@ -92,7 +92,7 @@ describe('polling', () => {
   });
 
   test('it writes to storage at most once a minute, also with a timed force', async () => {
-    await waitForResult(session.force(25, 1, 3600));
+    await waitForResult(session.forceOutput(25, 1, 3600));
     const writeTimes = [];
     harness.waitForDisk = (method) => method === 'setItem' && writeTimes.push(Date.now());
     await pollFor(600_000, session.readPoints, 5000);

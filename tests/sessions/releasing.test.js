@@ -18,7 +18,7 @@ async function connectAndForce(transport, channels) {
   session = await harness.connectDevice(device, { transport });
   for (const channel of channels) {
     const isCurrentOutput = channel >= 63;
-    await waitForResult(session.force(channel, isCurrentOutput ? 400 : 1, null));
+    await waitForResult(session.forceOutput(channel, isCurrentOutput ? 400 : 1, null));
   }
 }
 
@@ -31,19 +31,19 @@ describe.each(['ble', 'ip'])('release on transport=%s', (transport) => {
   beforeEach(() => connectAndForce(transport, [25]));
 
   test('a release ends the force without a notice', async () => {
-    await waitForResult(session.release(25));
+    await waitForResult(session.releaseOutput(25));
     expect(listForcedChannels()).toEqual([]);
     expect(session.getState()).toMatchObject({ forces: [], endedForces: [] });
   });
 
   test('a double tap sends one release', async () => {
-    await waitForResult(Promise.all([session.release(25), session.release(25)]));
+    await waitForResult(Promise.all([session.releaseOutput(25), session.releaseOutput(25)]));
     expect(countRequests(device, 'releaseOutput')).toBe(1);
   });
 
   test('an idle session reconnects first', async () => {
-    await session.disconnect();
-    await waitForResult(session.release(25));
+    await session.disconnectDevice();
+    await waitForResult(session.releaseOutput(25));
     expect(listForcedChannels()).toEqual([]);
   });
 
@@ -52,39 +52,39 @@ describe.each(['ble', 'ip'])('release on transport=%s', (transport) => {
     await advanceTime(30_000);
     device.setMode('normal');
     expect(session.getState().state).toBe('lost');
-    await waitForResult(session.release(25));
+    await waitForResult(session.releaseOutput(25));
     expect(listForcedChannels()).toEqual([]);
   });
 
   test('a failed session reconnects first', async () => {
-    await waitForRejection(session.force(57, 5000, null));
+    await waitForRejection(session.forceOutput(57, 5000, null));
     expect(session.getState().state).toBe('failed');
-    await waitForResult(session.release(25));
+    await waitForResult(session.releaseOutput(25));
     expect(listForcedChannels()).toEqual([]);
   });
 
   test('a release that waits for a failing force reconnects first', async () => {
     requests.dropNextResponse('forceOutput');
-    session.force(26, 1, null).catch(() => {});
-    await waitForResult(session.release(26));
+    session.forceOutput(26, 1, null).catch(() => {});
+    await waitForResult(session.releaseOutput(26));
     expect(listForcedChannels()).toEqual([25]);
   });
 
   test('a full disk does not prevent a release', async () => {
     harness.phone.setState({ isDiskFull: true });
-    await waitForResult(session.release(25));
+    await waitForResult(session.releaseOutput(25));
     expect([listForcedChannels(), session.getState().forces]).toEqual([[], []]);
   });
 
   test('a release without a response leaves the force unknown', async () => {
     device.setMode('slow');
-    await waitForRejection(session.release(25));
+    await waitForRejection(session.releaseOutput(25));
     expect(session.getState().forces).toMatchObject([{ state: 'unknown', isOwn: true }]);
   });
 
   test("a release that never arrived leaves the force this phone's", async () => {
     requests.delayNext('releaseOutput');
-    await waitForRejection(session.release(25));
+    await waitForRejection(session.releaseOutput(25));
     await advanceTime(1000);
     expect(session.getState().forces).toMatchObject([{ state: 'confirmed', isOwn: true }]);
   });
@@ -95,20 +95,20 @@ describe.each(['ble', 'ip'])('release on transport=%s', (transport) => {
       const forces = { 25: { rawValue: 1, remainingSeconds: null } };
       return JSON.stringify({ id, result: { ...result, forces } });
     });
-    expect((await waitForRejection(session.release(25))).code).toBe('stillForced');
+    expect((await waitForRejection(session.releaseOutput(25))).code).toBe('stillForced');
   });
 
   test("another phone's force that the reconnect finds is not released", async () => {
-    await session.disconnect();
+    await session.disconnectDevice();
     device.setForce(25, 0);
-    const error = await waitForRejection(session.release(25));
+    const error = await waitForRejection(session.releaseOutput(25));
     expect([error?.code, listForcedChannels()]).toEqual(['stillForced', [25]]);
   });
 
   test("another phone's force is released with includeForeign", async () => {
     device.setForce(26, 1);
     await waitForResult(session.readPoints());
-    await waitForResult(session.release(26, { includeForeign: true }));
+    await waitForResult(session.releaseOutput(26, { includeForeign: true }));
     expect(listForcedChannels()).toEqual([25]);
   });
 });
@@ -117,7 +117,7 @@ describe.each(['ble', 'ip'])('Release all on transport=%s', (transport) => {
   beforeEach(() => connectAndForce(transport, [25, 26, 27]));
 
   test("it leaves out another phone's forces", async () => {
-    await session.disconnect();
+    await session.disconnectDevice();
     device.setForce(26, 0);
     device.setForce(30, 1);
     const result = await waitForResult(session.releaseAll());
@@ -152,7 +152,7 @@ describe.each(['ble', 'ip'])('Release all on transport=%s', (transport) => {
   test('it does not reconnect after a disconnect', async () => {
     const releasing = session.releaseAll();
     await advanceTime(5);
-    await session.disconnect();
+    await session.disconnectDevice();
     const { remainingChannels } = await waitForResult(releasing);
     expect([session.getState().state, remainingChannels]).toEqual(['idle', [25, 26, 27]]);
   });

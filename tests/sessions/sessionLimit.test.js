@@ -22,13 +22,13 @@ beforeEach(async () => {
 });
 
 test('a fifth session is refused while four are connected', async () => {
-  const error = await waitForRejection(fifthSession.connect());
+  const error = await waitForRejection(fifthSession.connectDevice());
   expect([error.code, fifthSession.getState().state]).toEqual(['sessionLimit', 'idle']);
 });
 
 test('a disconnect frees a slot', async () => {
-  await harness.getSession(harness.chillers).disconnect();
-  await waitForResult(fifthSession.connect());
+  await harness.getSession(harness.chillers).disconnectDevice();
+  await waitForResult(fifthSession.connectDevice());
   expect(fifthSession.getState().state).toBe('connected');
 });
 
@@ -41,7 +41,7 @@ test('a failed session holds no slot', async () => {
 test('a fifth session takes over from the oldest lost session', async () => {
   await loseDevice(harness.chillers);
   await loseDevice(harness.airHandler);
-  await waitForResult(fifthSession.connect());
+  await waitForResult(fifthSession.connectDevice());
   expect([harness.chillers, harness.airHandler, harness.meter].map(getState)).toEqual([
     'idle',
     'lost',
@@ -50,9 +50,9 @@ test('a fifth session takes over from the oldest lost session', async () => {
 });
 
 test('a lost session with a force keeps its slot', async () => {
-  await waitForResult(harness.getSession(harness.chillers).force(25, 1, null));
+  await waitForResult(harness.getSession(harness.chillers).forceOutput(25, 1, null));
   await loseDevice(harness.chillers);
-  expect((await waitForRejection(fifthSession.connect())).code).toBe('sessionLimit');
+  expect((await waitForRejection(fifthSession.connectDevice())).code).toBe('sessionLimit');
 });
 
 test("another phone's force does not keep a lost session in its slot", async () => {
@@ -64,8 +64,10 @@ test("another phone's force does not keep a lost session in its slot", async () 
 
 test('two connects at once cannot share the last slot', async () => {
   const sixthSession = await harness.addDevice(harness.inputModule);
-  await harness.getSession(harness.chillers).disconnect();
-  await waitForResult(Promise.allSettled([fifthSession.connect(), sixthSession.connect()]));
+  await harness.getSession(harness.chillers).disconnectDevice();
+  await waitForResult(
+    Promise.allSettled([fifthSession.connectDevice(), sixthSession.connectDevice()]),
+  );
   expect([harness.meter, harness.inputModule].map(getState)).toEqual(['connected', 'idle']);
 });
 
@@ -90,7 +92,7 @@ test.each([
   const getStatus = jest.fn((link) => link.getStatus());
   const handleResponse = jest.fn();
   for (let second = 1; second <= 12; second += 1) {
-    otherSessions.forEach((session) => session.request(getStatus).then(handleResponse));
+    otherSessions.forEach((session) => session.sendRequest(getStatus).then(handleResponse));
     await advanceTime(100);
     expect(handleResponse).toHaveBeenCalledTimes(3 * second);
     await advanceTime(900);

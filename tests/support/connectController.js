@@ -21,6 +21,6 @@ export async function connectController(controllerOptions) {
   const fetch = createFakeFetch({ site, phone, latencyMs: 0 });
   const runtime = await createRuntime({ ...services, fetch });
   const deviceId = await saveSampleDevice(runtime.repositories, controller);
-  await runtime.sessions.getSession(deviceId).connect();
+  await runtime.sessions.getSession(deviceId).connectDevice();
   return { runtime, deviceId, controller };
 }

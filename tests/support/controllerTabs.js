@@ -2,13 +2,13 @@ import { createFakeEnvironment } from '@dev/fakes/createFakeEnvironment';
 import { saveSampleDevice } from '@dev/samples/saveSampleDevice';
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
 import { createRepositories } from '@repositories/createRepositories';
-import { advanceTime, launchApp, openDevice, press } from './renderApp';
+import { advanceTime, launchApp, openDevice, pressControl } from './renderApp';
 
 const DEVICE_NAME = 'Boiler room';
 
 export async function openControllerTab(tabName) {
   await openDevice(DEVICE_NAME);
-  await press(tabName, 'tab');
+  await pressControl(tabName, 'tab');
   await advanceTime(300);
 }
 
@@ -25,7 +25,7 @@ export async function renderControllerTab(
   prepareController?.(controller);
   const repositories = createRepositories(environment.services);
   await saveSampleDevice(repositories, controller, { name: DEVICE_NAME, ...device });
-  await repositories.settings.save(settings);
+  await repositories.settings.saveSettings(settings);
   await launchApp(environment);
   await openControllerTab(tabName);
   return { ...environment, controller };

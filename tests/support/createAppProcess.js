@@ -5,7 +5,7 @@ const DISK_METHODS = ['getItem', 'setItem', 'removeItem', 'getAllKeys'];
 const BLUETOOTH_METHODS = ['connectToDevice', 'writeCharacteristicWithResponseForDevice'];
 
 /**
- * One run of the app on `site` and `disk`. After `kill()`, nothing that it has started or starts
+ * One run of the app on `site` and `disk`. After `killProcess()`, nothing that it has started or starts
  * later reaches the disk or a device. An operation on the disk takes effect after
  * `waitForDisk(method, key)` resolves, and fails when that rejects.
  */
@@ -28,10 +28,10 @@ export async function createAppProcess({ site, disk, waitForDisk = () => {}, pho
   const runtime = await createRuntime({ ...services, fetch: runUnlessKilled(services.fetch) });
 
   /** The disposal only clears the timers that the end of a real process would clear. */
-  function kill() {
+  function killProcess() {
     isKilled = true;
-    runtime.dispose();
+    runtime.disposeRuntime();
   }
 
-  return { ...environment, runtime, kill };
+  return { ...environment, runtime, killProcess };
 }

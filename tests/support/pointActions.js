@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
-import { advanceTime, press, renderSampleApp } from './renderApp';
+import { advanceTime, pressControl, renderSampleApp } from './renderApp';
 
 /** Channels of the sample IO-16. */
 export const CHANNELS = {
@@ -20,12 +20,12 @@ export async function openAirHandler() {
 
 /** Also waits until a press no longer counts as the second half of a double tap. */
 export async function openPoint(name) {
-  await press(name);
+  await pressControl(name);
   await advanceTime(500);
 }
 
 export async function confirmForce() {
-  await press('Force');
+  await pressControl('Force');
   await advanceTime(500);
 }
 
@@ -33,7 +33,7 @@ export async function confirmForce() {
 export async function forceHeatingPump() {
   const environment = await openAirHandler();
   await openPoint('Heating pump');
-  await press('Force On');
+  await pressControl('Force On');
   await confirmForce();
   return environment;
 }

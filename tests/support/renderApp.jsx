@@ -39,7 +39,7 @@ export async function restartApp(environment) {
 }
 
 /** Presses the last match, which is the one in the topmost sheet when there is one. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await advanceTime(SETTLE_MS);
 }
@@ -54,7 +54,7 @@ export async function fillField(label, text) {
 }
 
 export async function openDevice(deviceName) {
-  await press(deviceName);
+  await pressControl(deviceName);
   await advanceTime(1000);
 }
 

@@ -41,12 +41,12 @@ export function setUpRuntimeHarness() {
     },
     async connectDevice(device, overrides) {
       const session = await harness.addDevice(device, overrides);
-      await waitForResult(session.connect());
+      await waitForResult(session.connectDevice());
       return session;
     },
     /** Kills the app and starts it again on the same disk. */
     async restartApp(phone) {
-      harness.kill();
+      harness.killProcess();
       await startApp(phone);
     },
     /** The clock moves and no timer fires, as in a suspended process. */
@@ -83,7 +83,7 @@ export function setUpRuntimeHarness() {
   });
 
   afterEach(async () => {
-    await harness.runtime.dispose();
+    await harness.runtime.disposeRuntime();
     await advanceTime(0);
     const leftovers = {
       timerCount: jest.getTimerCount(),

@@ -1,40 +1,40 @@
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
 
-async function openEvents({ t, press, loadSampleRecords }) {
+async function openEvents({ t, pressControl, loadSampleRecords }) {
   await loadSampleRecords();
-  await press('Boiler room');
-  await press(t('tabs.Events'), 'tab');
+  await pressControl('Boiler room');
+  await pressControl(t('tabs.Events'), 'tab');
 }
 
 export async function captureEventAcknowledgment(driver) {
-  const { t, press, fillField, waitForText, controlDevice, capture } = driver;
+  const { t, pressControl, fillField, waitForText, controlDevice, captureScreen } = driver;
   await openEvents(driver);
   await waitForText('Burner lockout');
-  await capture('events-list');
-  await press(t('events:filters.unacknowledged', { total: 1 }), 'radio');
-  await press(t('events:acknowledge'));
+  await captureScreen('events-list');
+  await pressControl(t('events:filters.unacknowledged', { total: 1 }), 'radio');
+  await pressControl(t('events:acknowledge'));
   await fillField(t('events:initials.label'), 'ML');
-  await capture('events-initials');
-  await press(t('events:acknowledge'));
+  await captureScreen('events-initials');
+  await pressControl(t('events:acknowledge'));
   await waitForText(t('events:empty.unacknowledged.title'));
-  await capture('events-all-acknowledged');
+  await captureScreen('events-all-acknowledged');
 
-  await press(t('events:empty.showAll'));
+  await pressControl(t('events:empty.showAll'));
   await controlDevice(SAMPLE_SERIALS.boilerRoom, 'resetLog');
   await waitForText(t('events:previousLog'));
-  await capture('events-log-reset');
+  await captureScreen('events-log-reset');
   await controlDevice(SAMPLE_SERIALS.boilerRoom, 'setMode', 'refusing');
-  await press(t('events:acknowledge'));
+  await pressControl(t('events:acknowledge'));
   await waitForText(t('events:writeFailure.refusedTitle'));
-  await capture('events-refused');
+  await captureScreen('events-refused');
 }
 
 export async function captureEventsOffline(driver) {
-  const { page, t, waitForText, setPhoneState, capture } = driver;
+  const { page, t, waitForText, setPhoneState, captureScreen } = driver;
   await setPhoneState({ isWifiOn: false });
   await openEvents(driver);
   await waitForText(t('events:empty.unread.title'));
-  await capture('events-unread');
+  await captureScreen('events-unread');
 
   await page.evaluate((serial) => {
     const controller = globalThis.ferrulePreview.site.getDevice(serial);
@@ -42,8 +42,8 @@ export async function captureEventsOffline(driver) {
   }, SAMPLE_SERIALS.boilerRoom);
   await setPhoneState({ isWifiOn: true });
   await waitForText(t('events:truncated'));
-  await capture('events-truncated');
+  await captureScreen('events-truncated');
   await setPhoneState({ isWifiOn: false });
   await waitForText(t('events:stale'));
-  await capture('events-offline');
+  await captureScreen('events-offline');
 }

@@ -8,7 +8,7 @@ import * as schedule from './schedule';
 import * as shell from './shell';
 import * as wifi from './wifi';
 
-/** Each scenario takes the driver of openPreview plus `capture(name)`, from a fresh install. */
+/** Each scenario takes the driver of openPreview plus `captureScreen(name)`, from a fresh install. */
 export const SCENARIOS = {
   ...devices,
   ...points,

@@ -4,126 +4,133 @@ import { forceOn, openModule } from '../steps';
 const { airHandler, chillers } = SAMPLE_SERIALS;
 
 export async function capturePointInputs(driver) {
-  const { page, t, press, fillField, capture } = driver;
+  const { page, t, pressControl, fillField, captureScreen } = driver;
   await openModule(driver, 'AHU 1 panel');
-  await capture('points-list');
-  await press(t('connection:menu.open'));
-  await capture('session-menu');
-  await press(t('connection:details.title'));
-  await capture('device-details');
-  await press(t('back'));
+  await captureScreen('points-list');
+  await pressControl(t('connection:menu.open'));
+  await captureScreen('session-menu');
+  await pressControl(t('connection:details.title'));
+  await captureScreen('device-details');
+  await pressControl(t('back'));
 
-  await press('Duct pressure');
-  await capture('point-fault');
-  await press(t('points:statuses.untested'), 'radio');
-  await capture('point-fault-untested');
-  await press(t('points:sensorRange.open'));
+  await pressControl('Duct pressure');
+  await captureScreen('point-fault');
+  await pressControl(t('points:statuses.untested'), 'radio');
+  await captureScreen('point-fault-untested');
+  await pressControl(t('points:sensorRange.open'));
   await page.getByRole('dialog').getByRole('textbox').first().fill('0');
   await page.getByRole('dialog').getByRole('textbox').last().fill('500');
-  await capture('point-sensor-range');
-  await press(t('cancel'));
-  await press(t('points:previousPoint'));
+  await captureScreen('point-sensor-range');
+  await pressControl(t('cancel'));
+  await pressControl(t('points:previousPoint'));
   await page.waitForTimeout(12_000);
-  await capture('point-analog-input');
+  await captureScreen('point-analog-input');
   await fillField(t('points:fields.coefA'), '0');
   await fillField(t('points:fields.coefB'), '12abc');
   await page.getByLabel(t('points:fields.unit'), { exact: true }).focus();
-  await capture('point-invalid-scaling');
+  await captureScreen('point-invalid-scaling');
 }
 
 export async function capturePointForces(driver) {
-  const { page, t, press, fillField, waitForText, controlDevice, capture } = driver;
+  const { page, t, pressControl, fillField, waitForText, controlDevice, captureScreen } = driver;
   await openModule(driver, 'AHU 1 panel');
-  await press('Heating valve');
+  await pressControl('Heating valve');
   await fillField(t('forcing:value'), '120');
-  await press(t('forcing:force'));
-  await capture('point-force-out-of-range');
+  await pressControl(t('forcing:force'));
+  await captureScreen('point-force-out-of-range');
   await fillField(t('forcing:value'), '60');
-  await press(t('forcing:force'));
-  await capture('point-force-confirmation');
-  await press(t('cancel'));
-  await press(t('back'));
+  await pressControl(t('forcing:force'));
+  await captureScreen('point-force-confirmation');
+  await pressControl(t('cancel'));
+  await pressControl(t('back'));
 
-  await press('Heating pump');
-  await capture('point-digital-output');
-  await press(t('forcing:forceOn'));
+  await pressControl('Heating pump');
+  await captureScreen('point-digital-output');
+  await pressControl(t('forcing:forceOn'));
   await page
     .getByRole('dialog')
     .getByRole('button', { name: t('forcing:force') })
     .click();
-  await capture('point-forced');
+  await captureScreen('point-forced');
   await controlDevice(airHandler, 'setManualOverride', 8, 0);
   await controlDevice(airHandler, 'setForce', 10, 1, null);
   await page.waitForTimeout(1200);
-  await capture('point-force-overridden');
+  await captureScreen('point-force-overridden');
   await controlDevice(airHandler, 'setManualOverride', 8, null);
-  await press(t('back'));
+  await pressControl(t('back'));
   await page
     .getByText(t('points:kinds.DO'))
     .evaluate((heading) => heading.parentElement.scrollIntoView());
-  await capture('points-forced');
-  await press('Humidifier');
-  await press(new RegExp(`^${t('forcing:release')}$`));
-  await capture('point-foreign-release');
-  await press(t('cancel'));
-  await press(t('back'));
+  await captureScreen('points-forced');
+  await pressControl('Humidifier');
+  await pressControl(new RegExp(`^${t('forcing:release')}$`));
+  await captureScreen('point-foreign-release');
+  await pressControl(t('cancel'));
+  await pressControl(t('back'));
 
-  await press(t('back'));
-  await capture('points-leave-prompt');
-  await press(t('forcing:prompt.keep', { count: 1 }));
-  await press('Boiler room');
-  await press(t('back'));
-  await capture('devices-forced');
-  await press(t('forcing:review'));
+  await pressControl(t('back'));
+  await captureScreen('points-leave-prompt');
+  await pressControl(t('forcing:prompt.keep', { count: 1 }));
+  await pressControl('Boiler room');
+  await pressControl(t('back'));
+  await captureScreen('devices-forced');
+  await pressControl(t('forcing:review'));
   await controlDevice(airHandler, 'setMode', 'unreachable');
   await waitForText(t('stale'));
-  await capture('points-lost');
-  await press('Heating pump');
-  await capture('point-force-unknown');
+  await captureScreen('points-lost');
+  await pressControl('Heating pump');
+  await captureScreen('point-force-unknown');
   await driver.restartApp();
   await waitForText(t('forcing:prompt.resume'));
-  await capture('devices-resume-prompt');
-  await press(t('forcing:release'));
+  await captureScreen('devices-resume-prompt');
+  await pressControl(t('forcing:release'));
   await waitForText(t('forcing:stillForced', { count: 1 }));
-  await capture('devices-release-failed');
-  await press(t('cancel'));
+  await captureScreen('devices-release-failed');
+  await pressControl(t('cancel'));
   await controlDevice(airHandler, 'reboot');
   await controlDevice(airHandler, 'setMode', 'normal');
-  await press(t('forcing:review'));
+  await pressControl(t('forcing:review'));
   await waitForText(t('forcing:ended.cleared', { name: 'Heating pump' }));
-  await capture('points-force-ended');
+  await captureScreen('points-force-ended');
 }
 
 export async function capturePointSessions(driver) {
-  const { page, t, press, waitForText, controlDevice, loadSampleRecords, capture } = driver;
+  const { page, t, pressControl, waitForText, controlDevice, loadSampleRecords, captureScreen } =
+    driver;
   await loadSampleRecords();
   await controlDevice(chillers, 'setMode', 'slow');
-  await press('Roof chillers');
-  await capture('points-loading');
+  await pressControl('Roof chillers');
+  await captureScreen('points-loading');
   await waitForText(t('points:empty.title'));
-  await capture('points-never-read');
+  await captureScreen('points-never-read');
   await controlDevice(chillers, 'setMode', 'normal');
   await waitForText(t('points:nextUntested'));
-  await capture('points-unlabelled');
+  await captureScreen('points-unlabelled');
   await page.evaluate(() => globalThis.ferrulePreview.site.reassignIp('192.168.1.61'));
   await waitForText(t('connection:failedTitle'));
-  await capture('points-serial-mismatch');
+  await captureScreen('points-serial-mismatch');
 }
 
-export async function captureSessionLimit({ t, press, waitForText, loadSampleRecords, capture }) {
+export async function captureSessionLimit({
+  t,
+  pressControl,
+  waitForText,
+  loadSampleRecords,
+  captureScreen,
+}) {
   await loadSampleRecords();
   for (const name of ['AHU 1 panel', 'Boiler room', 'Roof chillers', 'Main meter']) {
-    await press(name);
-    await press(t('back'));
+    await pressControl(name);
+    await pressControl(t('back'));
   }
-  await press(t('devices:scanShort'));
-  await press(SAMPLE_SERIALS.inputModule);
+  await pressControl(t('devices:scanShort'));
+  await pressControl(SAMPLE_SERIALS.inputModule);
   await waitForText(t('connection:limit.title', { count: 4 }));
-  await capture('session-limit');
+  await captureScreen('session-limit');
 }
 
 export async function capturePointLongNames(driver) {
-  const { t, press, fillField, waitForText, scrollToText, capture } = driver;
+  const { t, pressControl, fillField, waitForText, scrollToText, captureScreen } = driver;
   const deviceName = 'Air handling unit, west wing, 2nd floor.';
   const pumpLabel = 'Secondary heating loop pump no 2';
   const valveLabel = 'WW_AHU01_PREHEAT_VALVE_POSITION1';
@@ -134,24 +141,24 @@ export async function capturePointLongNames(driver) {
     'Heating valve': valveLabel,
     '"unit":"%","coefA":0.1,': '"unit":"m³/h·bar","coefA":123.456,',
   });
-  await press(deviceName);
+  await pressControl(deviceName);
   await waitForText(`· ${t('connection:states.connected')}`);
   for (const label of ['DO 1', pumpLabel, 'DO 3', 'DO 4']) await forceOn(driver, label);
-  await press(valveLabel);
+  await pressControl(valveLabel);
   await fillField(t('forcing:value'), '100000');
-  await press(t('forcing:force'));
-  await capture('long-force-confirmation');
-  await press(t('forcing:force'));
-  await capture('long-point');
-  await press(t('back'));
+  await pressControl(t('forcing:force'));
+  await captureScreen('long-force-confirmation');
+  await pressControl(t('forcing:force'));
+  await captureScreen('long-point');
+  await pressControl(t('back'));
   await scrollToText(valveLabel, 'end');
-  await capture('long-points');
-  await press(t('points:report'));
+  await captureScreen('long-points');
+  await pressControl(t('points:report'));
   await scrollToText(t('points:channel', { channel: 9 }), 'center');
-  await capture('long-report');
-  await press(t('back'));
-  await press(t('back'));
-  await capture('long-leave-prompt');
-  await press(t('forcing:prompt.keep', { count: 5 }));
-  await capture('long-devices');
+  await captureScreen('long-report');
+  await pressControl(t('back'));
+  await pressControl(t('back'));
+  await captureScreen('long-leave-prompt');
+  await pressControl(t('forcing:prompt.keep', { count: 5 }));
+  await captureScreen('long-devices');
 }

@@ -9,27 +9,27 @@ function controlBoilerRoom({ controlDevice }, ...call) {
   return controlDevice(SAMPLE_SERIALS.boilerRoom, ...call);
 }
 
-async function openSchedule({ t, press, loadSampleRecords }) {
+async function openSchedule({ t, pressControl, loadSampleRecords }) {
   await loadSampleRecords();
-  await press('Boiler room');
-  await press(t('tabs.Schedule'), 'tab');
+  await pressControl('Boiler room');
+  await pressControl(t('tabs.Schedule'), 'tab');
 }
 
-async function submitSlot({ t, press }, startHour, endHour) {
-  await press(t('schedule:picker.hour', { value: startHour }), 'radio');
-  await press(new RegExp(`^${t('schedule:picker.end')} (?!24)`), 'radio');
-  await press(t('schedule:picker.hour', { value: endHour }), 'radio');
-  await press(t('schedule:add'));
+async function submitSlot({ t, pressControl }, startHour, endHour) {
+  await pressControl(t('schedule:picker.hour', { value: startHour }), 'radio');
+  await pressControl(new RegExp(`^${t('schedule:picker.end')} (?!24)`), 'radio');
+  await pressControl(t('schedule:picker.hour', { value: endHour }), 'radio');
+  await pressControl(t('schedule:add'));
 }
 
 async function addSaturdaySlot(driver) {
-  await driver.press(driver.t('schedule:weekdays.6'), 'radio');
-  await driver.press(driver.t('schedule:slot.add'));
+  await driver.pressControl(driver.t('schedule:weekdays.6'), 'radio');
+  await driver.pressControl(driver.t('schedule:slot.add'));
   await submitSlot(driver, '08', '13');
 }
 
 export async function captureScheduleEditing(driver) {
-  const { page, t, press, capture } = driver;
+  const { page, t, pressControl, captureScreen } = driver;
   await controlBoilerRoom(driver, 'setSchedule', 1, {
     exceptions: [
       { date: formatFutureDate(-10), mode: 'on' },
@@ -37,103 +37,103 @@ export async function captureScheduleEditing(driver) {
     ],
   });
   await openSchedule(driver);
-  await press(t('schedule:weekdays.1'), 'radio');
-  await capture('schedule-week');
+  await pressControl(t('schedule:weekdays.1'), 'radio');
+  await captureScreen('schedule-week');
   await addSaturdaySlot(driver);
-  await capture('schedule-draft');
+  await captureScreen('schedule-draft');
 
-  await press(t('schedule:slot.add'));
-  await capture('schedule-slot');
+  await pressControl(t('schedule:slot.add'));
+  await captureScreen('schedule-slot');
   await submitSlot(driver, '11', '15');
-  await capture('schedule-overlap');
-  await press(t('schedule:picker.start'), 'radio');
+  await captureScreen('schedule-overlap');
+  await pressControl(t('schedule:picker.start'), 'radio');
   await submitSlot(driver, '22', '06');
-  await capture('schedule-overnight');
-  await press(t('schedule:overnight.confirm'));
+  await captureScreen('schedule-overnight');
+  await pressControl(t('schedule:overnight.confirm'));
 
-  await press(t('schedule:weekdays.1'), 'radio');
-  await press(/^06:00/);
-  await press(t('schedule:picker.minute', { value: '30' }), 'radio');
-  await capture('schedule-slot-edit');
-  await press(t('schedule:apply'));
-  await press(/^13:30/);
-  await press(t('delete'));
-  await press(t('schedule:copy.action'));
-  await press(t('schedule:weekdays.2'), 'checkbox');
-  await capture('schedule-copy');
-  await press(t('schedule:copy.submit'));
+  await pressControl(t('schedule:weekdays.1'), 'radio');
+  await pressControl(/^06:00/);
+  await pressControl(t('schedule:picker.minute', { value: '30' }), 'radio');
+  await captureScreen('schedule-slot-edit');
+  await pressControl(t('schedule:apply'));
+  await pressControl(/^13:30/);
+  await pressControl(t('delete'));
+  await pressControl(t('schedule:copy.action'));
+  await pressControl(t('schedule:weekdays.2'), 'checkbox');
+  await captureScreen('schedule-copy');
+  await pressControl(t('schedule:copy.submit'));
 
-  await press(t('schedule:exception.add'));
+  await pressControl(t('schedule:exception.add'));
   const days = page.getByRole('checkbox', { disabled: false });
   await days.last().click();
-  await capture('schedule-calendar');
-  await press(t('schedule:exception.submit', { count: 1 }));
+  await captureScreen('schedule-calendar');
+  await pressControl(t('schedule:exception.submit', { count: 1 }));
   await page.getByText(t('schedule:modes.off')).last().scrollIntoViewIfNeeded();
-  await capture('schedule-changes');
-  await press(t('schedule:modes.on'));
-  await capture('schedule-exception-edit');
-  await press(t('cancel'));
-  await press(t('schedule:discard.action'));
-  await capture('schedule-discard');
+  await captureScreen('schedule-changes');
+  await pressControl(t('schedule:modes.on'));
+  await captureScreen('schedule-exception-edit');
+  await pressControl(t('cancel'));
+  await pressControl(t('schedule:discard.action'));
+  await captureScreen('schedule-discard');
 }
 
 export async function captureScheduleWrite(driver) {
-  const { t, press, waitForText, capture } = driver;
+  const { t, pressControl, waitForText, captureScreen } = driver;
   await controlBoilerRoom(driver, 'setClockOffset', 47 * 60_000);
   await openSchedule(driver);
   await addSaturdaySlot(driver);
-  await press('Hot water', 'radio');
-  await capture('schedule-notices');
-  await press(t('schedule:show'));
+  await pressControl('Hot water', 'radio');
+  await captureScreen('schedule-notices');
+  await pressControl(t('schedule:show'));
 
   await controlBoilerRoom(driver, 'setSchedule', 1, {
     exceptions: [{ date: formatFutureDate(3), mode: 'off' }],
   });
-  await press(t('schedule:write', { count: 1 }));
+  await pressControl(t('schedule:write', { count: 1 }));
   await waitForText(t('schedule:conflict.message'));
-  await capture('schedule-conflict');
+  await captureScreen('schedule-conflict');
   await controlBoilerRoom(driver, 'setMode', 'refusing');
-  await press(t('schedule:conflict.writeDraft'));
+  await pressControl(t('schedule:conflict.writeDraft'));
   await waitForText(t('schedule:writeFailure.refusedTitle'));
-  await capture('schedule-refused');
+  await captureScreen('schedule-refused');
 }
 
 export async function captureScheduleRemovedChannel(driver) {
-  const { t, press, waitForText, capture } = driver;
+  const { t, pressControl, waitForText, captureScreen } = driver;
   await openSchedule(driver);
   await addSaturdaySlot(driver);
   await controlBoilerRoom(driver, 'removeSchedule', 1);
-  await press(t('tabs.Events'), 'tab');
-  await press(t('tabs.Schedule'), 'tab');
+  await pressControl(t('tabs.Events'), 'tab');
+  await pressControl(t('tabs.Schedule'), 'tab');
   await waitForText(t('schedule:removed.title'));
-  await capture('schedule-removed-channel');
+  await captureScreen('schedule-removed-channel');
 }
 
 export async function captureScheduleOffline(driver) {
-  const { t, press, waitForText, setPhoneState, capture } = driver;
+  const { t, pressControl, waitForText, setPhoneState, captureScreen } = driver;
   await setPhoneState({ isWifiOn: false });
   await openSchedule(driver);
   await waitForText(t('schedule:empty.unread.title'));
-  await capture('schedule-unread');
+  await captureScreen('schedule-unread');
   await setPhoneState({ isWifiOn: true });
   await addSaturdaySlot(driver);
   await controlBoilerRoom(driver, 'setMode', 'unreachable');
-  await press(t('schedule:write', { count: 1 }));
+  await pressControl(t('schedule:write', { count: 1 }));
   await waitForText(t('schedule:writeFailure.unconfirmedTitle'));
-  await capture('schedule-unconfirmed');
-  await press(t('close'));
+  await captureScreen('schedule-unconfirmed');
+  await pressControl(t('close'));
   await driver.page.getByText(t('schedule:stale')).scrollIntoViewIfNeeded();
-  await capture('schedule-offline');
+  await captureScreen('schedule-offline');
 }
 
 export async function captureScheduleLoading(driver) {
-  const { t, press, waitForText, loadSampleRecords, capture } = driver;
+  const { t, pressControl, waitForText, loadSampleRecords, captureScreen } = driver;
   await loadSampleRecords();
-  await press('Boiler room');
+  await pressControl('Boiler room');
   await waitForText(t('connection:states.connected'));
   await controlBoilerRoom(driver, 'setMode', 'slow');
-  await press(t('tabs.Schedule'), 'tab');
-  await capture('schedule-loading');
-  await press(t('tabs.Events'), 'tab');
-  await capture('events-loading');
+  await pressControl(t('tabs.Schedule'), 'tab');
+  await captureScreen('schedule-loading');
+  await pressControl(t('tabs.Events'), 'tab');
+  await captureScreen('events-loading');
 }

@@ -1,7 +1,7 @@
 import { openModule } from '../steps';
 
 export async function captureShellFailures(driver) {
-  const { page, t, press, waitForText, consoleProblems, capture } = driver;
+  const { page, t, pressControl, waitForText, consoleProblems, captureScreen } = driver;
   await openModule(driver, 'AHU 1 panel');
   await page.evaluate(() => {
     globalThis.ferrulePreview.services.useKeepAwake = () => {
@@ -9,15 +9,15 @@ export async function captureShellFailures(driver) {
     };
   });
   const problemCount = consoleProblems.length;
-  await press('Door switch');
+  await pressControl('Door switch');
   await waitForText(t('restart.crashTitle'));
-  await capture('shell-crash');
+  await captureScreen('shell-crash');
   // React logs the simulated failure.
   consoleProblems.splice(problemCount);
 
   await driver.replaceStoredText({ '"name":"Main meter"': 'not JSON' });
   await waitForText(t('devices:storage.title'));
-  await capture('devices-storage-problem');
+  await captureScreen('devices-storage-problem');
 
   await page.evaluate(() => {
     globalThis.ferrulePreview.services.storage.getAllKeys = () =>
@@ -25,5 +25,5 @@ export async function captureShellFailures(driver) {
   });
   await driver.restartApp();
   await waitForText(t('restart.startupTitle'));
-  await capture('shell-startup-failure');
+  await captureScreen('shell-startup-failure');
 }

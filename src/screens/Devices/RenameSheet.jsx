@@ -9,7 +9,7 @@ export function RenameSheet({ device, onClose }) {
   const { devices } = useRuntime().repositories;
 
   async function handleSubmit(name) {
-    await devices.save(device.id, { name });
+    await devices.saveDevice(device.id, { name });
     onClose();
   }
 

@@ -11,7 +11,7 @@ export function StorageProblemBanner({ style }) {
   if (problems.length === 0) return null;
 
   function describeProblem({ type, recordType, id }) {
-    const record = [t(`storage.records.${recordType}`), devices.get(id)?.name]
+    const record = [t(`storage.records.${recordType}`), devices.getRecord(id)?.name]
       .filter(Boolean)
       .join(', ');
     return t(`storage.${type}`, { record });

@@ -42,7 +42,7 @@ export function useAcknowledgment(deviceId) {
   }
 
   async function submitInitials(initials) {
-    await runtime.repositories.settings.save({ initials });
+    await runtime.repositories.settings.saveSettings({ initials });
     setEventAwaitingInitials(null);
     await sendAcknowledgment(eventAwaitingInitials, initials);
   }

@@ -61,7 +61,7 @@ export function ForceCard({ device, point, reading, force, pointForm, onSheetClo
     closeSheet();
     await reportFailure(
       t('forceFailed'),
-      session.force(point.channel, requestedRawValue, durationSeconds),
+      session.forceOutput(point.channel, requestedRawValue, durationSeconds),
     );
   });
 

@@ -3,13 +3,13 @@ import { getPointName } from '@domain/points';
 import { useDialogs } from '@hooks/useDialogs';
 import { useSessionCommands } from '@hooks/useSessionCommands';
 
-/** Returns `releaseOutput(force)`, which asks first when another phone set the force. */
+/** Returns `confirmAndRelease(force)`, which asks first when another phone set the force. */
 export function useOutputRelease(deviceId, point) {
   const { t } = useTranslation('forcing');
   const { askConfirmation } = useDialogs();
-  const { release } = useSessionCommands();
+  const { releaseOutput } = useSessionCommands();
 
-  return async function releaseOutput({ isOwn }) {
+  return async function confirmAndRelease({ isOwn }) {
     const isConfirmed =
       isOwn ||
       (await askConfirmation({
@@ -20,6 +20,6 @@ export function useOutputRelease(deviceId, point) {
         confirmLabel: t('foreign.confirm'),
         variant: 'force',
       }));
-    return isConfirmed && release(deviceId, point.channel, { includeForeign: !isOwn });
+    return isConfirmed && releaseOutput(deviceId, point.channel, { includeForeign: !isOwn });
   };
 }

@@ -19,7 +19,7 @@ export function useRecoveryActions({
   const { t } = useTranslation('connection');
   const navigation = useNavigation();
   const { systemSettings } = useRuntime().services;
-  const { connect } = useSessionCommands();
+  const { connectDevice } = useSessionCommands();
   const [switchTo, isSwitching] = useTransportSwitch(device.id);
   const params = { deviceId: device.id };
 
@@ -27,7 +27,7 @@ export function useRecoveryActions({
     return {
       label: t(labelKey),
       loading: state === 'connecting',
-      onPress: () => connect(device.id),
+      onPress: () => connectDevice(device.id),
     };
   }
 

@@ -13,7 +13,7 @@ export function useSessionMenu(deviceId) {
   const device = useDevice(deviceId);
   const session = useDeviceSession(deviceId);
   const { askQuestion } = useDialogs();
-  const { connect, disconnect } = useSessionCommands();
+  const { connectDevice, disconnectDevice } = useSessionCommands();
 
   return async function openMenu() {
     const items = [
@@ -32,9 +32,9 @@ export function useSessionMenu(deviceId) {
             icon: 'link-variant-off',
             tone: 'error',
             title: t('disconnect'),
-            value: () => disconnect(deviceId),
+            value: () => disconnectDevice(deviceId),
           }
-        : { icon: 'link-variant', title: t('connect'), value: () => connect(deviceId) },
+        : { icon: 'link-variant', title: t('connect'), value: () => connectDevice(deviceId) },
     ];
     const runCommand = await askQuestion({ title: device.name, items: items.filter(Boolean) });
     runCommand?.();

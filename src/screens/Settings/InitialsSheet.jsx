@@ -14,7 +14,7 @@ export function InitialsSheet({ onClose }) {
   const settings = useSettings();
 
   async function handleSubmit(initials) {
-    await repositories.settings.save({ initials });
+    await repositories.settings.saveSettings({ initials });
     onClose();
   }
 

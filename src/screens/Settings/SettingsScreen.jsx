@@ -26,7 +26,7 @@ export function SettingsScreen() {
   const [isInitialsSheetOpen, setIsInitialsSheetOpen] = useState(false);
 
   function saveSettings(changes) {
-    reportFailure(t('common:saveFailed'), repositories.settings.save(changes));
+    reportFailure(t('common:saveFailed'), repositories.settings.saveSettings(changes));
   }
 
   return (

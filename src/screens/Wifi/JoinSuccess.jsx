@@ -18,7 +18,7 @@ export function JoinSuccess({ deviceId, join: { ssid, ip }, toolbar }) {
 
   async function continueOverIp() {
     await switchTo('ip');
-    const hasSwitched = devices.get(deviceId).transport === 'ip';
+    const hasSwitched = devices.getRecord(deviceId).transport === 'ip';
     if (hasSwitched) navigation.popTo('Controller', { deviceId });
   }
 

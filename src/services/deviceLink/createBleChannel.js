@@ -60,7 +60,7 @@ export function createBleChannel({ mtu, writeValue }) {
     });
   }
 
-  async function exchange(message, call) {
+  async function exchangeMessage(message, call) {
     const messageBytes = encodeUtf8(message);
     if (messageBytes.length > MAX_MESSAGE_BYTES.ble) {
       const description = `The request has byteCount=${messageBytes.length}`;
@@ -81,5 +81,5 @@ export function createBleChannel({ mtu, writeValue }) {
     if (base64Value?.length % 4 === 0) receiveFragment?.(toByteArray(base64Value));
   }
 
-  return { exchange, handleNotification };
+  return { exchangeMessage, handleNotification };
 }

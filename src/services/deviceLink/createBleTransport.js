@@ -66,7 +66,7 @@ export function createBleTransport({ bleManager, bleId }) {
     channel = ownChannel;
   }
 
-  async function open(call, onDrop) {
+  async function openConnection(call, onDrop) {
     try {
       await setUpConnection(call, onDrop);
     } catch (error) {
@@ -75,7 +75,7 @@ export function createBleTransport({ bleManager, bleId }) {
   }
 
   /** Reading the encrypted characteristic makes the system pair, with a dialog the first time. */
-  async function pair() {
+  async function pairDevice() {
     try {
       await bleManager.readCharacteristicForDevice(
         bleId,
@@ -90,7 +90,7 @@ export function createBleTransport({ bleManager, bleId }) {
     }
   }
 
-  function close() {
+  function closeConnection() {
     const closedClaim = claim;
     claim = undefined;
     channel = undefined;
@@ -101,10 +101,10 @@ export function createBleTransport({ bleManager, bleId }) {
 
   return {
     type: 'ble',
-    open,
-    exchange: (message, call) => channel.exchange(message, call),
-    pair,
-    close,
+    openConnection,
+    exchangeMessage: (message, call) => channel.exchangeMessage(message, call),
+    pairDevice,
+    closeConnection,
     getServiceUuid: () => serviceUuid,
   };
 }

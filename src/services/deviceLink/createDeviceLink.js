@@ -39,7 +39,7 @@ export function createDeviceLink({ transport, onDisconnect, ...sessionOptions })
     connectionNumber += 1;
     connectPromise = undefined;
     failAllCalls(error);
-    transport.close();
+    transport.closeConnection();
   }
 
   function assertSameConnection(expectedNumber) {
@@ -65,7 +65,7 @@ export function createDeviceLink({ transport, onDisconnect, ...sessionOptions })
     const ownNumber = connectionNumber;
     try {
       await runCall({ name: 'Transport set-up', timeoutMs: SETUP_TIMEOUT_MS }, (call) =>
-        transport.open(call, handleDrop),
+        transport.openConnection(call, handleDrop),
       );
       assertSameConnection(ownNumber);
       await runQueuedCall({ name: 'connect' }, async (call) => {
@@ -93,7 +93,7 @@ export function createDeviceLink({ transport, onDisconnect, ...sessionOptions })
 
   function pairDevice() {
     pairingPromise ??= runQueuedCall({ name: 'Pairing', timeoutMs: PAIRING_TIMEOUT_MS }, () =>
-      transport.pair(),
+      transport.pairDevice(),
     ).finally(() => {
       pairingPromise = undefined;
     });

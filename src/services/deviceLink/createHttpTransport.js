@@ -44,7 +44,7 @@ export function createHttpTransport({ fetch, ip, port = 80 }) {
     return body;
   }
 
-  async function exchange(message, { signal }) {
+  async function exchangeMessage(message, { signal }) {
     try {
       return await postMessage(message, signal);
     } catch (error) {
@@ -53,5 +53,5 @@ export function createHttpTransport({ fetch, ip, port = 80 }) {
     }
   }
 
-  return { type: 'ip', open() {}, exchange, close() {} };
+  return { type: 'ip', openConnection() {}, exchangeMessage, closeConnection() {} };
 }

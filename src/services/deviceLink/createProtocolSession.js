@@ -24,7 +24,10 @@ export function createProtocolSession({
     call.assertActive();
     lastRequestId += 1;
     const id = lastRequestId;
-    const text = await transport.exchange(encodeRequest({ id, ...request }, signingPassword), call);
+    const text = await transport.exchangeMessage(
+      encodeRequest({ id, ...request }, signingPassword),
+      call,
+    );
     call.assertActive();
     return decodeResponse(text, id);
   }

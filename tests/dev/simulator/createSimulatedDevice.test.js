@@ -8,10 +8,13 @@ const WIFI = { ssid: 'Plant-Room', password: 'boiler-house', addressing: { mode:
 /** Talks to a new device without the link, so that requests can break the rules. */
 function openSession(model, connection = IP) {
   const device = createSimulatedDevice({ model, serial: '00000001' });
-  const exchange = (request) =>
+  const exchangeMessage = (request) =>
     JSON.parse(device.handleMessage(JSON.stringify(request), connection));
-  const { sessionId } = exchange({ id: 1, method: 'openSession', params: {} }).result;
-  return { device, send: (id, method, params = {}) => exchange({ id, sessionId, method, params }) };
+  const { sessionId } = exchangeMessage({ id: 1, method: 'openSession', params: {} }).result;
+  return {
+    device,
+    send: (id, method, params = {}) => exchangeMessage({ id, sessionId, method, params }),
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { DOWNLOAD_MS } from '@dev/fakes/createFakeDownloader';
 import { downloadDocument, openProduct } from '@tests/support/catalogSteps';
-import { advanceTime, fillField, press, renderApp, setPhoneState } from '@tests/support/renderApp';
+import {
+  advanceTime,
+  fillField,
+  pressControl,
+  renderApp,
+  setPhoneState,
+} from '@tests/support/renderApp';
 
 const queryButton = (name) => screen.queryByRole('button', { name });
 
@@ -14,7 +20,7 @@ async function renderProduct(serverMode = 'normal') {
 
 async function searchCatalog(query) {
   await renderApp();
-  await press('Catalog', 'tab');
+  await pressControl('Catalog', 'tab');
   await fillField('Search by model or name', query);
 }
 
@@ -45,7 +51,7 @@ describe('the list', () => {
     await renderProduct();
     await downloadDocument('Wiring guide');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(queryButton(/^IO-16/)).toHaveTextContent(/1 downloaded/);
   });
@@ -54,8 +60,8 @@ describe('the list', () => {
 describe('a product page', () => {
   test('lists the documents in the app language first', async () => {
     await renderApp({ phone: { languageCode: 'it' } });
-    await press('Catalogo', 'tab');
-    await press(/^IO-16/);
+    await pressControl('Catalogo', 'tab');
+    await pressControl(/^IO-16/);
 
     const buttons = screen.getAllByRole('button', { name: /^Scarica,/ });
 
@@ -76,7 +82,7 @@ describe('a product page', () => {
     await renderProduct('stalled');
     await downloadDocument('Wiring guide');
 
-    await press('Cancel, Wiring guide');
+    await pressControl('Cancel, Wiring guide');
 
     expect(queryButton('Download, Wiring guide')).toBeOnTheScreen();
   });
@@ -99,7 +105,7 @@ describe('a product page', () => {
     await downloadDocument('Wiring guide');
     documentationServer.store.setState({ mode: 'normal' });
 
-    await press('Retry, Wiring guide');
+    await pressControl('Retry, Wiring guide');
     await advanceTime(DOWNLOAD_MS);
 
     expect(queryButton('Open, Wiring guide')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { TrendChart } from '@components/molecules/TrendChart';
 import { createSampleWidgets } from '@dev/samples/sampleWidgets';
 import { BOILER_ROOM_VARIABLES } from '@dev/simulator/sampleVariables';
 import { splitAtGaps } from '@domain/trend';
-import { advanceTime, openDevice, press, setPhoneState } from '@tests/support/renderApp';
+import { advanceTime, openDevice, pressControl, setPhoneState } from '@tests/support/renderApp';
 import { openDashboard } from './openDashboard';
 
 const STALE_PUMP_LABEL = 'Pump 1, On, Stale';
@@ -53,7 +53,7 @@ test('each refresh reads a variable once, in batches of 16', async () => {
 test('nothing is refreshed while another tab is shown', async () => {
   const { listRequests } = await openDashboard();
 
-  await press('Events', 'tab');
+  await pressControl('Events', 'tab');
   await advanceTime(15_000);
 
   expect(listRequests('readVariables')).toHaveLength(1);
@@ -123,7 +123,7 @@ test('a trend continues after a gap for the time spent elsewhere', async () => {
   await openDashboard();
   await advanceTime(10_000);
 
-  await press('Back');
+  await pressControl('Back');
   await advanceTime(20_000);
   await openDevice('Boiler room');
 
@@ -140,7 +140,7 @@ describe('edit mode', () => {
 
   test('a move by accessibility action is stored', async () => {
     const { loadStoredWidgets } = await openDashboard();
-    await press('Edit dashboard');
+    await pressControl('Edit dashboard');
 
     await moveWidgetUp('Pump 1');
 
@@ -150,7 +150,7 @@ describe('edit mode', () => {
 
   test('a move that cannot be stored is reported', async () => {
     const environment = await openDashboard();
-    await press('Edit dashboard');
+    await pressControl('Edit dashboard');
     await setPhoneState(environment, { isDiskFull: true });
 
     await moveWidgetUp('Pump 1');
@@ -161,29 +161,29 @@ describe('edit mode', () => {
   test('removing the last widget returns to the empty state', async () => {
     const widgets = createSampleWidgets(BOILER_ROOM_VARIABLES, [['PUMP1_RUN', 'binary']]);
     await openDashboard({ widgets });
-    await press('Edit dashboard');
+    await pressControl('Edit dashboard');
 
-    await press('Remove Pump 1');
-    await press('Remove');
+    await pressControl('Remove Pump 1');
+    await pressControl('Remove');
 
     expect(screen.getByText('No widgets yet')).toBeOnTheScreen();
   });
 
   test('Back ends it and stays on the dashboard', async () => {
     await openDashboard();
-    await press('Edit dashboard');
+    await pressControl('Edit dashboard');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: 'Edit dashboard' })).toBeOnTheScreen();
   });
 
   test('a cancelled removal keeps the widget', async () => {
     const { loadStoredWidgets } = await openDashboard();
-    await press('Edit dashboard');
+    await pressControl('Edit dashboard');
 
-    await press('Remove Pump 1');
-    await press('Cancel');
+    await pressControl('Remove Pump 1');
+    await pressControl('Cancel');
 
     expect(await loadStoredWidgets()).toHaveLength(6);
   });

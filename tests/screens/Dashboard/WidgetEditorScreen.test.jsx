@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, fillField, press, setPhoneState } from '@tests/support/renderApp';
+import { advanceTime, fillField, pressControl, setPhoneState } from '@tests/support/renderApp';
 import { openDashboard } from './openDashboard';
 
 async function openVariableList() {
   const environment = await openDashboard({ widgets: [], values: { RETURN_TEMP: 47.5 } });
-  await press('Add widget');
+  await pressControl('Add widget');
   return environment;
 }
 
 async function openWidgetForm(variableName) {
   const environment = await openVariableList();
-  await press(new RegExp(variableName));
+  await pressControl(new RegExp(variableName));
   return environment;
 }
 
@@ -18,7 +18,7 @@ test('the first widget is added from the empty state and shows its value', async
   await openWidgetForm('Return temperature');
 
   await fillField('Title', 'Return');
-  await press('Add to dashboard');
+  await pressControl('Add to dashboard');
 
   expect(screen.getByRole('button', { name: 'Edit dashboard' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Return, 47.5 °C')).toBeOnTheScreen();
@@ -27,9 +27,9 @@ test('the first widget is added from the empty state and shows its value', async
 test('a gauge is stored with its range and its variable', async () => {
   const { loadStoredWidgets } = await openWidgetForm('Return temperature');
 
-  await press('Gauge', 'radio');
+  await pressControl('Gauge', 'radio');
   await fillField('Minimum', '20,5');
-  await press('Add to dashboard');
+  await pressControl('Add to dashboard');
 
   expect(await loadStoredWidgets()).toMatchObject([
     { type: 'gauge', min: 20.5, max: 90, variable: { ref: 'RETURN_TEMP', unit: '°C' } },
@@ -43,7 +43,7 @@ test.each([
   const { loadStoredWidgets } = await openWidgetForm(variableName);
   expect(screen.queryByRole('radio')).toBeNull();
 
-  await press('Add to dashboard');
+  await pressControl('Add to dashboard');
 
   expect(await loadStoredWidgets()).toMatchObject([{ type }]);
 });
@@ -60,8 +60,8 @@ test('a search narrows the variable list', async () => {
 test('the variable list is read once per connection', async () => {
   const { listRequests } = await openVariableList();
 
-  await press('Back');
-  await press('Add widget');
+  await pressControl('Back');
+  await pressControl('Add widget');
 
   expect(listRequests('listVariables')).toHaveLength(1);
 });
@@ -70,7 +70,7 @@ test('a typed range survives a change of type', async () => {
   await openWidgetForm('Return temperature');
 
   await fillField('Maximum', '70');
-  await press('Trend', 'radio');
+  await pressControl('Trend', 'radio');
 
   expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('70');
 });
@@ -79,7 +79,7 @@ test('a reversed range is refused beside its field', async () => {
   const { loadStoredWidgets } = await openWidgetForm('Return temperature');
 
   await fillField('Maximum', '-5');
-  await press('Add to dashboard');
+  await pressControl('Add to dashboard');
 
   expect(screen.getByText('Must be above the minimum.')).toBeOnTheScreen();
   expect(await loadStoredWidgets()).toEqual([]);
@@ -101,7 +101,7 @@ test('a failed save is shown and keeps the form', async () => {
   await fillField('Title', 'Standby pump');
   await setPhoneState(environment, { isDiskFull: true });
 
-  await press('Add to dashboard');
+  await pressControl('Add to dashboard');
 
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Standby pump', { hidden: true })).toBeOnTheScreen();
@@ -111,18 +111,18 @@ test('leaving with a typed title asks first', async () => {
   await openWidgetForm('Pump 2');
   await fillField('Title', 'Standby pump');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
 });
 
 test('an edited widget keeps its position', async () => {
   const { loadStoredWidgets } = await openDashboard();
-  await press('Edit dashboard');
-  await press('Edit Outdoor air');
+  await pressControl('Edit dashboard');
+  await pressControl('Edit Outdoor air');
 
   await fillField('Title', 'Outside');
-  await press('Save');
+  await pressControl('Save');
 
   const titles = (await loadStoredWidgets()).map(({ title }) => title);
   expect(titles.slice(0, 3)).toEqual(['Flow temperature', 'Outside', 'Pump 1']);

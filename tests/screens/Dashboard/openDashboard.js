@@ -12,7 +12,7 @@ export async function openDashboard({ widgets = BOILER_ROOM_WIDGETS, values = {}
   Object.entries(values).forEach(([ref, value]) => controller.setVariable(ref, value));
   const repositories = createRepositories(environment.services);
   const deviceId = await saveSampleDevice(repositories, controller, { name: 'Boiler room' });
-  await repositories.widgets.update(deviceId, () => widgets);
+  await repositories.widgets.updateRecord(deviceId, () => widgets);
   await launchApp(environment);
   await openDevice('Boiler room');
 
@@ -20,6 +20,6 @@ export async function openDashboard({ widgets = BOILER_ROOM_WIDGETS, values = {}
     ...environment,
     controller,
     listRequests: (name) => controller.requestLog.filter(({ method }) => method === name),
-    loadStoredWidgets: () => createRepositories(environment.services).widgets.load(deviceId),
+    loadStoredWidgets: () => createRepositories(environment.services).widgets.loadRecord(deviceId),
   };
 }

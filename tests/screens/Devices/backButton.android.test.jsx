@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { forceHeatingPump } from '@tests/support/pointActions';
-import { advanceTime, press, renderSampleApp } from '@tests/support/renderApp';
+import { advanceTime, pressControl, renderSampleApp } from '@tests/support/renderApp';
 
 async function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -12,7 +12,7 @@ async function forceAndOpenDevices() {
   const environment = await forceHeatingPump();
   await pressAndroidBack();
   await pressAndroidBack();
-  await press('Keep forced');
+  await pressControl('Keep forced');
   return environment;
 }
 
@@ -41,7 +41,7 @@ test('Release frees the output and then leaves the app', async () => {
   const { module } = await forceAndOpenDevices();
   await pressAndroidBack();
 
-  await press('Release');
+  await pressControl('Release');
 
   expect(module.getForces()).toEqual({});
   expect(BackHandler.exitApp).toHaveBeenCalledTimes(1);

@@ -3,16 +3,16 @@ import { SAMPLE_PASSWORD } from '@dev/simulator/createSampleSite';
 import {
   advanceTime,
   fillField,
-  press,
+  pressControl,
   renderApp,
   renderSampleApp,
   restartApp,
 } from '@tests/support/renderApp';
 
 async function submitForm(fields) {
-  await press('Add by IP');
+  await pressControl('Add by IP');
   for (const [label, text] of Object.entries(fields)) await fillField(label, text);
-  await press('Test and save');
+  await pressControl('Test and save');
 }
 
 test('spaces and leading zeros reach the decimal address', async () => {
@@ -85,7 +85,7 @@ describe('when the address goes to another module', () => {
   async function openReassignedDevice() {
     const environment = await renderSampleApp();
     environment.site.reassignIp('192.168.1.61');
-    await press('Roof chillers');
+    await pressControl('Roof chillers');
     return environment;
   }
 
@@ -99,9 +99,9 @@ describe('when the address goes to another module', () => {
     const { site } = await openReassignedDevice();
     const { ip } = site.getDevice('1A2B7702');
 
-    await press('Edit address');
+    await pressControl('Edit address');
     await fillField('IP address', ip);
-    await press('Test and save');
+    await pressControl('Test and save');
 
     expect(await screen.findByText(`IO-64E · ${ip} · Connected`)).toBeOnTheScreen();
   });

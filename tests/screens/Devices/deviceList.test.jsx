@@ -3,7 +3,7 @@ import {
   advanceTime,
   fillField,
   openDevice,
-  press,
+  pressControl,
   renderSampleApp,
   restartApp,
 } from '@tests/support/renderApp';
@@ -25,10 +25,10 @@ test('a row shows the type, transport, last-seen time and state', async () => {
 
 test('opening another device closes no session', async () => {
   await renderSampleApp({ deviceName: 'AHU 1 panel' });
-  await press('Back');
+  await pressControl('Back');
 
   await openDevice('Roof chillers');
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('2 of 4 sessions connected')).toBeOnTheScreen();
 });
@@ -38,7 +38,7 @@ test('a new name is trimmed and stored', async () => {
 
   await runRowAction('Main meter', 'rename');
   await fillField('Name', '  Substation ');
-  await press('Save');
+  await pressControl('Save');
   await restartApp(environment);
 
   expect(screen.getByText('Substation', { normalizer: String })).toBeOnTheScreen();
@@ -49,7 +49,7 @@ test('an empty name is refused', async () => {
 
   await runRowAction('Main meter', 'rename');
   await fillField('Name', '   ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('This field is required.')).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ test('a confirmed Delete removes the row', async () => {
   await renderSampleApp();
 
   await runRowAction('AHU 1 panel', 'delete');
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(screen.queryByText('AHU 1 panel')).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DOWNLOAD_MS } from '@dev/fakes/createFakeDownloader';
 import { downloadDocument, openDownloads, openProduct } from '@tests/support/catalogSteps';
-import { advanceTime, press, renderApp } from '@tests/support/renderApp';
+import { advanceTime, pressControl, renderApp } from '@tests/support/renderApp';
 
 const DOCUMENT_PATH = 'documents/IO-16-wiring-en.pdf';
 
@@ -17,20 +17,20 @@ async function renderDownloads(titles = ['Wiring guide'], serverMode = 'normal')
 describe('Downloads', () => {
   test('leads to the catalog when it is empty', async () => {
     await renderApp();
-    await press('Downloads', 'tab');
+    await pressControl('Downloads', 'tab');
 
-    await press('Browse the catalog');
+    await pressControl('Browse the catalog');
 
     expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
   });
 
   test('leads to the catalog a second time too', async () => {
     await renderApp();
-    await press('Downloads', 'tab');
-    await press('Browse the catalog');
-    await press('Downloads', 'tab');
+    await pressControl('Downloads', 'tab');
+    await pressControl('Browse the catalog');
+    await pressControl('Downloads', 'tab');
 
-    await press('Browse the catalog');
+    await pressControl('Browse the catalog');
 
     expect(screen.getByRole('tab', { name: 'Catalog' })).toBeSelected();
   });
@@ -46,7 +46,7 @@ describe('Downloads', () => {
   test('lists a download that finished after its product page was left', async () => {
     await renderApp();
     await openProduct('IO-16');
-    await press('Download, Wiring guide');
+    await pressControl('Download, Wiring guide');
 
     await openDownloads();
     await advanceTime(DOWNLOAD_MS);
@@ -57,7 +57,7 @@ describe('Downloads', () => {
   test('lets a failed download be dismissed', async () => {
     await renderDownloads(['Wiring guide'], 'cut');
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(screen.getByText('No downloads yet')).toBeOnTheScreen();
   });
@@ -65,8 +65,8 @@ describe('Downloads', () => {
   test('deletes a document after confirmation', async () => {
     const { services } = await renderDownloads();
 
-    await press('Delete, IO-16 · Wiring guide');
-    await press('Delete');
+    await pressControl('Delete, IO-16 · Wiring guide');
+    await pressControl('Delete');
 
     expect(screen.getByText('No downloads yet')).toBeOnTheScreen();
     expect(await services.files.listPaths()).toEqual([]);
@@ -75,8 +75,8 @@ describe('Downloads', () => {
   test('keeps the document when the deletion is cancelled', async () => {
     const { services } = await renderDownloads();
 
-    await press('Delete, IO-16 · Wiring guide');
-    await press('Cancel');
+    await pressControl('Delete, IO-16 · Wiring guide');
+    await pressControl('Cancel');
 
     expect(await services.files.listPaths()).toEqual([DOCUMENT_PATH]);
   });
@@ -86,14 +86,14 @@ describe('the viewer', () => {
   async function openFailingViewer() {
     const environment = await renderDownloads();
     environment.pdfViewer.isFailing = true;
-    await press(/^Wiring guide/);
+    await pressControl(/^Wiring guide/);
     return environment;
   }
 
   test('offers the share sheet when the document cannot be shown', async () => {
     const { sharedFiles } = await openFailingViewer();
 
-    await press('Open in another app');
+    await pressControl('Open in another app');
 
     expect(sharedFiles).toMatchObject([{ path: DOCUMENT_PATH, mimeType: 'application/pdf' }]);
   });
@@ -102,7 +102,7 @@ describe('the viewer', () => {
     const { pdfViewer } = await openFailingViewer();
     pdfViewer.isFailing = false;
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(pdfViewer.shownPaths).toEqual([DOCUMENT_PATH]);
   });
@@ -111,7 +111,7 @@ describe('the viewer', () => {
     const { services } = await renderDownloads();
     await services.files.deleteFile(DOCUMENT_PATH);
 
-    await press(/^Wiring guide/);
+    await pressControl(/^Wiring guide/);
 
     expect(screen.getByText('The file is no longer on this phone')).toBeOnTheScreen();
   });

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { countRequests } from '@tests/services/deviceLink/linkHarness';
 import { openControllerTab, renderControllerTab } from '@tests/support/controllerTabs';
-import { advanceTime, fillField, press, restartApp, setPhoneState } from '@tests/support/renderApp';
+import {
+  advanceTime,
+  fillField,
+  pressControl,
+  restartApp,
+  setPhoneState,
+} from '@tests/support/renderApp';
 
 const LOCKOUT_EVENT_ID = 7;
 const SYNC_INTERVAL_MS = 5000;
@@ -24,7 +30,7 @@ describe('synchronization', () => {
 
   test('takes a cleared alarm out of the Active filter', async () => {
     const { controller } = await renderEventLog();
-    await press('Active 2', 'radio');
+    await pressControl('Active 2', 'radio');
 
     controller.clearEvent(LOCKOUT_EVENT_ID);
     await advanceTime(SYNC_INTERVAL_MS);
@@ -53,7 +59,7 @@ describe('synchronization', () => {
 
   test('stops while another tab is visible', async () => {
     const { controller } = await renderEventLog();
-    await press('Schedule', 'tab');
+    await pressControl('Schedule', 'tab');
     controller.requestLog.length = 0;
 
     await advanceTime(3 * SYNC_INTERVAL_MS);
@@ -87,10 +93,10 @@ describe('acknowledgment', () => {
       prepareController: (simulated) => simulated.raiseEvent(),
     });
 
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
     await fillField('Initials', ' JD ');
-    await press('Acknowledge');
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
+    await pressControl('Acknowledge');
 
     expect(controller.listEvents().slice(-2)).toMatchObject([{ ackBy: 'JD' }, { ackBy: 'JD' }]);
   });
@@ -98,9 +104,9 @@ describe('acknowledgment', () => {
   test('refuses blank initials', async () => {
     await renderEventLog({ settings: { initials: '' } });
 
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
     await fillField('Initials', '  ');
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
 
     expect(screen.getByText('This field is required.')).toBeOnTheScreen();
   });
@@ -109,7 +115,7 @@ describe('acknowledgment', () => {
     const { controller } = await renderEventLog();
     controller.setMode('slow');
 
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
 
     expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeBusy();
     expect(screen.queryByText(/by AB/)).not.toBeOnTheScreen();
@@ -119,9 +125,9 @@ describe('acknowledgment', () => {
     const { controller } = await renderEventLog();
     controller.setMode('refusing');
 
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
     expect(screen.getByText('Not acknowledged')).toBeOnTheScreen();
-    await press('Close');
+    await pressControl('Close');
 
     expect(getFilter('Unacknowledged 1')).toBeOnTheScreen();
   });
@@ -129,11 +135,11 @@ describe('acknowledgment', () => {
   test('whose response is lost appears after the reconnection', async () => {
     const { controller } = await renderEventLog();
     controller.setMode('slow');
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
     controller.setMode('normal');
 
     await advanceTime(7000);
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Acknowledged at 09:42 by AB')).toBeOnTheScreen();
   });
@@ -142,7 +148,7 @@ describe('acknowledgment', () => {
     const { controller } = await renderEventLog();
     controller.acknowledgeEvent(LOCKOUT_EVENT_ID, 'ZZ');
 
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
 
     expect(screen.getByText('Acknowledged at 09:42 by ZZ')).toBeOnTheScreen();
   });
@@ -175,8 +181,8 @@ describe('without IP', () => {
 
   test('an empty filter does not claim that all is well', async () => {
     const environment = await renderEventLog();
-    await press('Acknowledge');
-    await press('Unacknowledged 0', 'radio');
+    await pressControl('Acknowledge');
+    await pressControl('Unacknowledged 0', 'radio');
 
     await setPhoneState(environment, { isWifiOn: false });
 

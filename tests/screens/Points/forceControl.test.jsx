@@ -8,13 +8,13 @@ import {
   openAirHandler,
   openPoint,
 } from '@tests/support/pointActions';
-import { advanceTime, fillField, press } from '@tests/support/renderApp';
+import { advanceTime, fillField, pressControl } from '@tests/support/renderApp';
 
 async function requestValveForce(text) {
   const environment = await openAirHandler();
   await openPoint('Heating valve');
   await fillField('Value to force', text);
-  await press('Force');
+  await pressControl('Force');
   return environment;
 }
 
@@ -47,7 +47,7 @@ describe('confirmation', () => {
   test('sends nothing when cancelled', async () => {
     const { module } = await requestValveForce('60');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(listForceParams(module)).toEqual([]);
   });
@@ -59,7 +59,7 @@ describe('confirmation', () => {
   ])('duration %s sends durationSeconds %s', async (option, durationSeconds) => {
     const { module } = await requestValveForce('60,5');
 
-    if (option) await press(option, 'radio');
+    if (option) await pressControl(option, 'radio');
     await confirmForce();
 
     expect(listForceParams(module)).toEqual([
@@ -81,8 +81,8 @@ describe('confirmation', () => {
   test('a second tap that lands on the button beneath does not release', async () => {
     const { module } = await requestValveForce('60');
 
-    await press('Force');
-    await press('Release, mark OK, next');
+    await pressControl('Force');
+    await pressControl('Release, mark OK, next');
 
     expect(listRequests(module, 'releaseOutput')).toEqual([]);
   });
@@ -108,7 +108,7 @@ test('a refused force shows the cause and no badge', async () => {
   module.setMode('refusing');
 
   await confirmForce();
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText(/refused the request/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Forced|^Unknown/)).toBeNull();
@@ -120,7 +120,7 @@ test('a force without a response is unknown until reconnect', async () => {
 
   await confirmForce();
   await advanceTime(5000);
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Unknown until reconnect')).toBeOnTheScreen();
 });
@@ -157,7 +157,7 @@ describe('scaling that is still being typed', () => {
   test('converts the value to force', async () => {
     await typeCoefficientAndValue('0.2', '60');
 
-    await press('Force');
+    await pressControl('Force');
 
     expect(screen.getByText('Force Heating valve to 60.0 %?')).toBeOnTheScreen();
     expect(screen.getByText('Raw 300 · 3.00 V')).toBeOnTheScreen();
@@ -166,7 +166,7 @@ describe('scaling that is still being typed', () => {
   test('sets the range of the value to force', async () => {
     await typeCoefficientAndValue('0.01', '60');
 
-    await press('Force');
+    await pressControl('Force');
 
     expect(screen.getByText(/This output takes 0.00 to 10.00/)).toBeOnTheScreen();
   });
@@ -182,7 +182,7 @@ describe('scaling that is still being typed', () => {
 test('OK stays available after the force is released', async () => {
   await forceHeatingPump();
 
-  await press('Release');
+  await pressControl('Release');
 
   expect(getStatusOption('OK')).toBeEnabled();
 });
@@ -190,7 +190,7 @@ test('OK stays available after the force is released', async () => {
 test('the main button releases, marks OK and moves on', async () => {
   const { module } = await forceHeatingPump();
 
-  await press('Release, mark OK, next');
+  await pressControl('Release, mark OK, next');
 
   expect(module.getForces()).toEqual({});
   expect(screen.getByRole('heading', { name: 'Humidifier' })).toBeOnTheScreen();
@@ -200,8 +200,8 @@ test('the main button stays on the point when the release fails', async () => {
   const { module } = await forceHeatingPump();
   module.setMode('refusing');
 
-  await press('Release, mark OK, next');
-  await press('Close');
+  await pressControl('Release, mark OK, next');
+  await pressControl('Close');
 
   expect(screen.getByRole('heading', { name: 'Heating pump' })).toBeOnTheScreen();
   expect(getStatusOption('Untested')).toBeChecked();
@@ -209,7 +209,7 @@ test('the main button stays on the point when the release fails', async () => {
 
 test('the end of a timed force is announced', async () => {
   await forceHeatingPump();
-  await press('Back');
+  await pressControl('Back');
 
   jest.setSystemTime(Date.now() + 901_000);
   await advanceTime(6000);
@@ -235,7 +235,7 @@ describe('a force set by another phone', () => {
   test('does not prompt on leaving', async () => {
     await openWithForeignForce();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('1 of 4 sessions connected')).toBeOnTheScreen();
   });
@@ -244,9 +244,9 @@ describe('a force set by another phone', () => {
     const { module } = await openWithForeignForce();
     await openPoint('Humidifier');
 
-    await press('Release');
+    await pressControl('Release');
     expect(listRequests(module, 'releaseOutput')).toEqual([]);
-    await press('Release anyway');
+    await pressControl('Release anyway');
 
     expect(module.getForces()).toEqual({});
   });

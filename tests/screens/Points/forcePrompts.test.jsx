@@ -1,19 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { CHANNELS, forceHeatingPump } from '@tests/support/pointActions';
-import { advanceTime, press, restartApp, setPhoneState } from '@tests/support/renderApp';
+import { advanceTime, pressControl, restartApp, setPhoneState } from '@tests/support/renderApp';
 
 const PROMPT_TITLE = 'Release the forced output?';
 
 async function forceAndOpenList() {
   const environment = await forceHeatingPump();
-  await press('Back');
+  await pressControl('Back');
   return environment;
 }
 
 async function forceAndLeave() {
   const environment = await forceAndOpenList();
-  await press('Back');
-  await press('Keep forced');
+  await pressControl('Back');
+  await pressControl('Keep forced');
   return environment;
 }
 
@@ -25,7 +25,7 @@ async function leaveAndReturn(environment) {
 test('Release all frees the output and removes the banner', async () => {
   const { module } = await forceAndOpenList();
 
-  await press('Release all');
+  await pressControl('Release all');
 
   expect(module.getForces()).toEqual({});
   expect(screen.queryByText('1 output forced')).toBeNull();
@@ -35,7 +35,7 @@ test('a failed Release all names the output that remains forced', async () => {
   const { module } = await forceAndOpenList();
   module.setMode('refusing');
 
-  await press('Release all');
+  await pressControl('Release all');
 
   expect(screen.getByText('This output may still be forced')).toBeOnTheScreen();
   expect(screen.getByText(/^DO 2 · AHU 1 panel/)).toBeOnTheScreen();
@@ -43,9 +43,9 @@ test('a failed Release all names the output that remains forced', async () => {
 
 test('Cancel stays on the Points list', async () => {
   await forceAndOpenList();
-  await press('Back');
+  await pressControl('Back');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(screen.getByText('9 of 16 validated')).toBeOnTheScreen();
 });
@@ -60,8 +60,8 @@ test('Keep forced leaves the force and a banner on Devices', async () => {
 test('Disconnect asks first', async () => {
   await forceAndOpenList();
 
-  await press('Session menu');
-  await press('Disconnect');
+  await pressControl('Session menu');
+  await pressControl('Disconnect');
 
   expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
 });
@@ -69,10 +69,10 @@ test('Disconnect asks first', async () => {
 test('Delete asks first, and can release', async () => {
   const { module } = await forceAndLeave();
   fireEvent(screen.getByRole('button', { name: 'AHU 1 panel' }), 'longPress');
-  await press('Delete');
-  await press('Delete');
+  await pressControl('Delete');
+  await pressControl('Delete');
 
-  await press('Release');
+  await pressControl('Release');
 
   expect(module.getForces()).toEqual({});
   expect(screen.queryByText('AHU 1 panel')).toBeNull();
@@ -89,7 +89,7 @@ test('a return to the app asks', async () => {
 test('a force is asked about once, also across a restart', async () => {
   const environment = await forceAndOpenList();
   await leaveAndReturn(environment);
-  await press('Keep forced');
+  await pressControl('Keep forced');
 
   await leaveAndReturn(environment);
   expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
@@ -102,7 +102,7 @@ test('after a restart the force is unknown until reconnect', async () => {
   const environment = await forceHeatingPump();
 
   await restartApp(environment);
-  await press('Keep forced');
+  await pressControl('Keep forced');
 
   expect(
     screen.getByText('1 output forced on AHU 1 panel · unknown until reconnect'),
@@ -113,7 +113,7 @@ test('the prompt at the next start reconnects to release', async () => {
   const environment = await forceHeatingPump();
   await restartApp(environment);
 
-  await press('Release');
+  await pressControl('Release');
   await advanceTime(1000);
 
   expect(environment.module.getForces()).toEqual({});

@@ -7,7 +7,7 @@ import {
   openAirHandler,
   openPoint,
 } from '@tests/support/pointActions';
-import { advanceTime, fillField, press, setPhoneState } from '@tests/support/renderApp';
+import { advanceTime, fillField, pressControl, setPhoneState } from '@tests/support/renderApp';
 
 async function openDetail(name) {
   const environment = await openAirHandler();
@@ -29,7 +29,7 @@ test('keeps the screen awake only while it is open', async () => {
   const { systemLog } = await openDetail('Supply water');
   expect(systemLog.keepAwakeCount).toBe(1);
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(systemLog.keepAwakeCount).toBe(0);
 });
@@ -38,20 +38,20 @@ describe('status', () => {
   test('one tap marks an input OK and opens the next untested point', async () => {
     await openDetail('Door switch');
 
-    await press('Mark OK and go to next');
+    await pressControl('Mark OK and go to next');
 
     expect(screen.getByRole('heading', { name: 'Heating pump' })).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('10 of 16 validated')).toBeOnTheScreen();
   });
 
   test('a double tap marks one point', async () => {
     await openDetail('Return air CO₂');
 
-    await press('Mark OK and go to next');
-    await press('Mark OK and go to next');
+    await pressControl('Mark OK and go to next');
+    await pressControl('Mark OK and go to next');
 
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('10 of 16 validated')).toBeOnTheScreen();
   });
 
@@ -60,19 +60,19 @@ describe('status', () => {
     module.setFault(CHANNELS.returnAir, 'overRange');
     await advanceTime(1000);
 
-    await press('Mark Fault and go to next');
+    await pressControl('Mark Fault and go to next');
 
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('2 faults · 5 untested')).toBeOnTheScreen();
   });
 
   test('Next point skips an input without marking it', async () => {
     await openDetail('Door switch');
 
-    await press('Next point');
+    await pressControl('Next point');
 
     expect(screen.getByRole('heading', { name: 'Supply fan' })).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('9 of 16 validated')).toBeOnTheScreen();
   });
 
@@ -95,7 +95,7 @@ describe('status', () => {
     makeUnreachable(module);
     await advanceTime(11_000);
 
-    await press('Fault', 'radio');
+    await pressControl('Fault', 'radio');
 
     expect(getStatusOption('Fault')).toBeChecked();
   });
@@ -104,10 +104,10 @@ describe('status', () => {
     const environment = await openDetail('Door switch');
     await setPhoneState(environment, { isDiskFull: true });
 
-    await press('Mark OK and go to next');
+    await pressControl('Mark OK and go to next');
 
     expect(screen.getByText(/could not store the change/)).toBeOnTheScreen();
-    await press('Close');
+    await pressControl('Close');
     expect(getStatusOption('Untested')).toBeChecked();
   });
 });
@@ -148,7 +148,7 @@ describe('label and scaling', () => {
     fireEvent.changeText(screen.getByLabelText('Label'), 'Panel door');
     await advanceTime(0);
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: 'DI 6' })).toHaveTextContent(/Panel door/);
   });
@@ -157,7 +157,7 @@ describe('label and scaling', () => {
     await openDetail('Heating valve');
     await fillField('Offset b', 'abc');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   });
@@ -175,10 +175,10 @@ describe('label and scaling', () => {
   test('the sensor range 0 to 100 on 4–20 mA gives a = 0.0625 and b = −25', async () => {
     await openDetail('Duct pressure');
 
-    await press('Calculate from sensor range');
+    await pressControl('Calculate from sensor range');
     await fillField('Value at 4 mA', '0');
     await fillField('Value at 20 mA', '100');
-    await press('Apply');
+    await pressControl('Apply');
 
     expect(screen.getByLabelText('Coefficient a')).toHaveDisplayValue('0.0625');
     expect(screen.getByLabelText('Offset b')).toHaveDisplayValue('−25');

@@ -6,7 +6,7 @@ import {
   openAirHandler,
   openPoint,
 } from '@tests/support/pointActions';
-import { advanceTime, press, restartApp, setPhoneState } from '@tests/support/renderApp';
+import { advanceTime, pressControl, restartApp, setPhoneState } from '@tests/support/renderApp';
 
 function getRow(name) {
   return screen.getByRole('button', { name });
@@ -23,7 +23,7 @@ test('reads all points in one request every 5 s', async () => {
 
 test('stops reading points once another screen is visible', async () => {
   const { module } = await openAirHandler();
-  await press('Back');
+  await pressControl('Back');
   module.requestLog.length = 0;
 
   await advanceTime(20_000);
@@ -62,7 +62,7 @@ test('shows the last readings as stale after a restart without a connection', as
   await setPhoneState(environment, { appState: 'active' });
 
   await restartApp(environment);
-  await press('AHU 1 panel');
+  await pressControl('AHU 1 panel');
 
   expect(getRow('Heating valve')).toHaveTextContent(/35\.0\s%Stale/);
 });
@@ -71,8 +71,8 @@ test('leaves unused points out of the progress', async () => {
   await openAirHandler();
 
   await openPoint('Door switch');
-  await press('Not used', 'radio');
-  await press('Back');
+  await pressControl('Not used', 'radio');
+  await pressControl('Back');
 
   expect(screen.getByText('9 of 15 validated')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('leaves unused points out of the progress', async () => {
 test('Next untested opens the first untested point', async () => {
   await openAirHandler();
 
-  await press('Next untested');
+  await pressControl('Next untested');
 
   expect(screen.getByRole('heading', { name: 'Door switch' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { RECOGNITION_MS } from '@dev/fakes/createFakeCamera';
 import { openCamera, readLabel } from '@tests/support/catalogSteps';
-import { advanceTime, press, renderApp, setPhoneState } from '@tests/support/renderApp';
+import { advanceTime, pressControl, renderApp, setPhoneState } from '@tests/support/renderApp';
 
 const queryHeading = (name) => screen.queryByRole('heading', { name });
 
@@ -16,7 +16,7 @@ describe('without camera permission', () => {
   test('Open settings opens the app settings', async () => {
     const { systemLog } = await renderCamera({ hasCameraPermission: false });
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(systemLog.openedSettings).toEqual(['app']);
   });
@@ -50,7 +50,7 @@ test('a camera that does not start is explained', async () => {
 test('the torch switch turns the torch on', async () => {
   const { cameraStore } = await renderCamera();
 
-  await press('Torch', 'switch');
+  await pressControl('Torch', 'switch');
 
   expect(cameraStore.getState().isTorchOn).toBe(true);
 });
@@ -58,7 +58,7 @@ test('the torch switch turns the torch on', async () => {
 test('a cancelled picker leaves the camera ready', async () => {
   await renderCamera({ fault: 'pickerCancelled' });
 
-  await press('Choose from library');
+  await pressControl('Choose from library');
 
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
 });
@@ -66,16 +66,16 @@ test('a cancelled picker leaves the camera ready', async () => {
 test('the screen says that it is reading', async () => {
   await renderCamera();
 
-  await press('Take photo');
+  await pressControl('Take photo');
 
   expect(queryHeading('Reading the label…')).toBeOnTheScreen();
 });
 
 test('leaving during the reading opens no product page and keeps no photo', async () => {
   const { services } = await renderCamera();
-  await press('Take photo');
+  await pressControl('Take photo');
 
-  await press('Back');
+  await pressControl('Back');
   await advanceTime(RECOGNITION_MS);
 
   expect(queryHeading('Catalog')).toBeOnTheScreen();
@@ -86,7 +86,7 @@ test('a label with two codes offers both products', async () => {
   await readLabel(await renderCamera(), 'twoCodes');
   expect(screen.getByRole('button', { name: /^FC-200/ })).toBeOnTheScreen();
 
-  await press(/^IO-16/);
+  await pressControl(/^IO-16/);
 
   expect(queryHeading('IO-16')).toBeOnTheScreen();
 });
@@ -95,7 +95,7 @@ test('the label of another maker gives "No match" with a link to the catalog', a
   await readLabel(await renderCamera(), 'otherMaker');
   expect(queryHeading('No match')).toBeOnTheScreen();
 
-  await press('Browse the catalog');
+  await pressControl('Browse the catalog');
 
   expect(queryHeading('Catalog')).toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ test('a second photo can follow "No match"', async () => {
   const environment = await renderCamera();
   await readLabel(environment, 'otherMaker');
 
-  await press('Try another photo');
+  await pressControl('Try another photo');
   await readLabel(environment, 'clean');
 
   expect(queryHeading('FC-300')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ test('a failed recognition is explained and keeps no photo', async () => {
 test('Back from a matched product returns to the catalog, not to the camera', async () => {
   await readLabel(await renderCamera(), 'clean');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(queryHeading('Catalog')).toBeOnTheScreen();
 });

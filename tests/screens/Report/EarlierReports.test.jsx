@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openDevice, press, restartApp } from '@tests/support/renderApp';
+import { openDevice, pressControl, restartApp } from '@tests/support/renderApp';
 import { exportReport, renderReport } from './reportHarness';
 
 const SHARE_LABEL = 'Share CSV of 15 Mar 2027, 09:42';
@@ -15,10 +15,10 @@ test('a report can be shared again after a restart', async () => {
   const environment = await renderExportedReport();
   await restartApp(environment);
   await openDevice('AHU 1 panel');
-  await press('Report');
-  await press(/Earlier reports/);
+  await pressControl('Report');
+  await pressControl(/Earlier reports/);
 
-  await press(SHARE_LABEL);
+  await pressControl(SHARE_LABEL);
 
   const [firstFile] = environment.sharedFiles;
   expect(environment.sharedFiles).toEqual([firstFile, firstFile]);
@@ -34,10 +34,10 @@ test('a second export within the minute does not replace the first', async () =>
 
 test('a deleted report loses its entry and its file', async () => {
   const { services } = await renderExportedReport();
-  await press(/Earlier reports/);
+  await pressControl(/Earlier reports/);
 
-  await press(DELETE_LABEL);
-  await press('Delete');
+  await pressControl(DELETE_LABEL);
+  await pressControl('Delete');
 
   expect(screen.queryByText('Earlier reports')).not.toBeOnTheScreen();
   expect(await services.files.listPaths()).toEqual([]);
@@ -45,10 +45,10 @@ test('a deleted report loses its entry and its file', async () => {
 
 test('a cancelled deletion keeps the file', async () => {
   const { services } = await renderExportedReport();
-  await press(/Earlier reports/);
+  await pressControl(/Earlier reports/);
 
-  await press(DELETE_LABEL);
-  await press('Cancel');
+  await pressControl(DELETE_LABEL);
+  await pressControl('Cancel');
 
   expect(await services.files.listPaths()).toHaveLength(1);
 });
@@ -56,9 +56,9 @@ test('a cancelled deletion keeps the file', async () => {
 test('a missing file is explained', async () => {
   const { services, sharedFiles } = await renderExportedReport();
   await services.files.deleteFile(sharedFiles[0].path);
-  await press(/Earlier reports/);
+  await pressControl(/Earlier reports/);
 
-  await press(SHARE_LABEL);
+  await pressControl(SHARE_LABEL);
 
   expect(screen.getByText(/The file is no longer on this phone/)).toBeOnTheScreen();
 });

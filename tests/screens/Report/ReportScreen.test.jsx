@@ -3,7 +3,7 @@ import {
   advanceTime,
   fillField,
   openDevice,
-  press,
+  pressControl,
   renderSampleApp,
   restartApp,
   setPhoneState,
@@ -32,7 +32,7 @@ describe('preview', () => {
   test('says what to do when no point has a status', async () => {
     await renderSampleApp({ deviceName: 'Roof chillers' });
 
-    await press('Report');
+    await pressControl('Report');
 
     expect(screen.getByText('Nothing to report yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
@@ -55,7 +55,7 @@ describe('export', () => {
 
   test('includes the untested points when the switch is on', async () => {
     const environment = await renderReport();
-    await press(/Include untested points/, 'switch');
+    await pressControl(/Include untested points/, 'switch');
 
     await exportReport('CSV');
 
@@ -114,7 +114,7 @@ describe('after a restart without the module', () => {
     await setPhoneState(environment, { appState: 'active' });
     await restartApp(environment);
     await openDevice('AHU 1 panel');
-    await press('Report');
+    await pressControl('Report');
     return environment;
   }
 
@@ -146,7 +146,7 @@ describe('failures', () => {
     await exportReport(formatName);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByLabelText('Site')).toHaveDisplayValue('Riverside');
   });
 
@@ -167,7 +167,7 @@ describe('failures', () => {
     await exportReport('CSV');
 
     expect(screen.getByText(/The share sheet did not open/)).toBeOnTheScreen();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByText('1 report · 15 Mar 2027')).toBeOnTheScreen();
   });
 });
@@ -177,7 +177,7 @@ describe('leaving', () => {
     await renderReport();
     await fillField('Notes', 'Sensor replaced.');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   });
@@ -187,7 +187,7 @@ describe('leaving', () => {
     await fillField('Notes', 'Sensor replaced.');
     await exportReport('CSV');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   });
@@ -197,7 +197,7 @@ describe('leaving', () => {
     await fillField('Notes', 'Sensor replaced.');
     await exportReport('PDF');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: 'Next untested' })).toBeOnTheScreen();
   });
@@ -207,8 +207,8 @@ describe('leaving', () => {
     await fillField('Site', 'Riverside');
     await exportReport('CSV');
 
-    await press('Back');
-    await press('Report');
+    await pressControl('Back');
+    await pressControl('Report');
 
     expect(screen.getByLabelText('Site')).toHaveDisplayValue('Riverside');
   });

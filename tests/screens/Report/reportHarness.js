@@ -1,5 +1,5 @@
 import { SAMPLE_SERIALS } from '@dev/simulator/createSampleSite';
-import { advanceTime, press, renderSampleApp } from '@tests/support/renderApp';
+import { advanceTime, pressControl, renderSampleApp } from '@tests/support/renderApp';
 
 /** Opens the sample IO-16 on its Points list. `device` is the simulated module. */
 export async function renderPointList() {
@@ -9,18 +9,18 @@ export async function renderPointList() {
 
 export async function renderReport() {
   const environment = await renderPointList();
-  await press('Report');
+  await pressControl('Report');
   return environment;
 }
 
 /** Presses the button `name`, then waits for the Bluetooth read that precedes an export. */
 export async function pressAndWait(name) {
-  await press(name);
+  await pressControl(name);
   await advanceTime(1000);
 }
 
 export async function exportReport(formatName) {
-  await press(formatName, 'radio');
+  await pressControl(formatName, 'radio');
   await pressAndWait('Export');
 }
 

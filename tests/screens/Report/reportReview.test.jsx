@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { advanceTime, press } from '@tests/support/renderApp';
+import { advanceTime, pressControl } from '@tests/support/renderApp';
 import {
   exportReport,
   pressAndWait,
@@ -14,11 +14,11 @@ const WATER_CHANNEL = 11;
 
 async function renderReportWithForcedPump() {
   const environment = await renderPointList();
-  await press(/Heating pump/);
+  await pressControl(/Heating pump/);
   await pressAndWait('Force On');
   await pressAndWait('Force');
-  await press('Back');
-  await press('Report');
+  await pressControl('Back');
+  await pressControl('Report');
   return environment;
 }
 

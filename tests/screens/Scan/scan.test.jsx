@@ -4,7 +4,7 @@ import {
   advanceTime,
   fillField,
   openDevice,
-  press,
+  pressControl,
   renderApp,
   renderSampleApp,
   setPhoneState,
@@ -14,7 +14,7 @@ const { airHandler, boilerRoom, inputModule, protectedModule } = SAMPLE_SERIALS;
 
 async function openScan(options) {
   const environment = await renderApp(options);
-  await press('Scan Bluetooth');
+  await pressControl('Scan Bluetooth');
   await advanceTime(2000);
   return environment;
 }
@@ -24,7 +24,7 @@ function querySerial(serial) {
 }
 
 async function selectSerial(serial) {
-  await press(new RegExp(serial));
+  await pressControl(new RegExp(serial));
   await advanceTime(1000);
 }
 
@@ -42,14 +42,14 @@ test('tapping a result connects, saves and opens the device', async () => {
   await selectSerial(airHandler);
 
   expect(screen.getByText('IO-16 · Bluetooth · Connected')).toBeOnTheScreen();
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByText(`IO-16 ${airHandler}`)).toBeOnTheScreen();
 });
 
 test('the filter hides the other service without restarting the scan', async () => {
   const { bleManager } = await openScan();
 
-  await press('Controllers', 'radio');
+  await pressControl('Controllers', 'radio');
 
   expect(querySerial(boilerRoom)).toBeOnTheScreen();
   expect(querySerial(airHandler)).toBeNull();
@@ -68,7 +68,7 @@ test('a newer protocol is listed with the reason and cannot be tapped', async ()
 test('a saved device is marked', async () => {
   await renderSampleApp();
 
-  await press('Scan');
+  await pressControl('Scan');
   await advanceTime(2000);
 
   expect(screen.getByRole('button', { name: new RegExp(airHandler) })).toHaveTextContent(/Saved/);
@@ -96,7 +96,7 @@ test('rows do not move under a finger', async () => {
 test('Bluetooth off offers its settings, and the scan starts once it is on', async () => {
   const environment = await openScan({ phone: { isBluetoothOn: false } });
 
-  await press('Turn on Bluetooth');
+  await pressControl('Turn on Bluetooth');
   expect(environment.systemLog.openedSettings).toEqual(['bluetooth']);
   await setPhoneState(environment, { isBluetoothOn: true });
 
@@ -106,7 +106,7 @@ test('Bluetooth off offers its settings, and the scan starts once it is on', asy
 test('leaving the screen stops the scan', async () => {
   const { bleManager } = await openScan();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(bleManager.isScanning()).toBe(false);
 });
@@ -116,7 +116,7 @@ test('a protected device asks for its password and then connects', async () => {
   await selectSerial(protectedModule);
 
   await fillField('Password', SAMPLE_PASSWORD);
-  await press('Connect');
+  await pressControl('Connect');
 
   expect(await screen.findByText('IO-8 · Bluetooth · Connected')).toBeOnTheScreen();
 });
@@ -126,7 +126,7 @@ test('a wrong password is named and can be typed again', async () => {
   await selectSerial(protectedModule);
 
   await fillField('Password', 'wrong');
-  await press('Connect');
+  await pressControl('Connect');
 
   expect(await screen.findByText(/^Wrong password/)).toBeOnTheScreen();
 });
@@ -136,7 +136,7 @@ test.each([
   ['modelServiceMismatch', /does not belong to its service/],
 ])('impostor %s is refused with its own message', async (key, expectedMessage) => {
   const { site } = await openScan();
-  await press('I/O modules', 'radio');
+  await pressControl('I/O modules', 'radio');
 
   await selectSerial(site.getImpostor(key).serial);
 
@@ -148,8 +148,8 @@ test('cancelling a connection leaves no link and saves nothing', async () => {
   site.getDevice(airHandler).setMode('slow');
   await selectSerial(airHandler);
 
-  await press('Cancel');
-  await press('Back');
+  await pressControl('Cancel');
+  await pressControl('Back');
 
   expect(bleManager.listConnectedIds()).toEqual([]);
   expect(screen.getByText('No devices yet')).toBeOnTheScreen();
@@ -159,13 +159,13 @@ test('a fifth session asks which one to disconnect', async () => {
   await renderSampleApp();
   for (const deviceName of ['AHU 1 panel', 'Boiler room', 'Roof chillers', 'Main meter']) {
     await openDevice(deviceName);
-    await press('Back');
+    await pressControl('Back');
   }
-  await press('Scan');
+  await pressControl('Scan');
   await selectSerial(inputModule);
   expect(screen.getByText('4 sessions are already open')).toBeOnTheScreen();
 
-  await press('Main meter');
+  await pressControl('Main meter');
 
   expect(await screen.findByText('IO-8DI · Bluetooth · Connected')).toBeOnTheScreen();
 });

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { countRequests } from '@tests/services/deviceLink/linkHarness';
 import { openControllerTab } from '@tests/support/controllerTabs';
-import { press, restartApp, setPhoneState } from '@tests/support/renderApp';
+import { pressControl, restartApp, setPhoneState } from '@tests/support/renderApp';
 import { addSlot, renderSchedule } from '@tests/support/scheduleSteps';
 
 const MORNING = { weekday: 1, start: '06:00', end: '12:00' };
 const HOLIDAY = { date: '2027-03-29', mode: 'off' };
 
-const writeChanges = () => press(/^Write \d+ changes? to controller/);
+const writeChanges = () => pressControl(/^Write \d+ changes? to controller/);
 
 function createExceptions(length) {
   return Array.from({ length }, (_, index) => ({ date: `${2028 + index}-12-25`, mode: 'off' }));
@@ -38,9 +38,9 @@ describe('slots', () => {
   test('an edit to the minute replaces the slot', async () => {
     const { controller } = await renderSchedule({ slots: [MORNING] });
 
-    await press(/^06:00/);
-    await press('−1 min');
-    await press('Apply');
+    await pressControl(/^06:00/);
+    await pressControl('−1 min');
+    await pressControl('Apply');
     await writeChanges();
 
     expect(controller.getSchedule(1).slots).toEqual([{ ...MORNING, start: '05:59' }]);
@@ -48,10 +48,10 @@ describe('slots', () => {
 
   test('Sunday 22:00 to 06:00 becomes two slots, the second on Monday', async () => {
     const { controller } = await renderSchedule();
-    await press(/^Sunday/, 'radio');
+    await pressControl(/^Sunday/, 'radio');
 
     await addSlot('22:00', '06:00');
-    await press('Add both slots');
+    await pressControl('Add both slots');
     await writeChanges();
 
     expect(controller.getSchedule(1).slots).toEqual([
@@ -62,10 +62,10 @@ describe('slots', () => {
 
   test('an overnight slot that overlaps the next day adds neither part', async () => {
     await renderSchedule({ slots: [MORNING] });
-    await press(/^Sunday/, 'radio');
+    await pressControl(/^Sunday/, 'radio');
 
     await addSlot('22:00', '07:00');
-    await press('Add both slots');
+    await pressControl('Add both slots');
 
     expect(screen.getByText(/Overlaps Monday 06:00 – 12:00/)).toBeOnTheScreen();
     expect(screen.queryByText(/^Write/, { includeHiddenElements: true })).toBeNull();
@@ -87,10 +87,10 @@ describe('slots', () => {
   test('a day is copied to the ticked days', async () => {
     const { controller } = await renderSchedule({ slots: [MORNING] });
 
-    await press('Copy to other days');
-    await press(/^Tuesday/, 'checkbox');
-    await press(/^Friday/, 'checkbox');
-    await press('Copy');
+    await pressControl('Copy to other days');
+    await pressControl(/^Tuesday/, 'checkbox');
+    await pressControl(/^Friday/, 'checkbox');
+    await pressControl('Copy');
     await writeChanges();
 
     expect(controller.getSchedule(1).slots).toEqual(
@@ -103,12 +103,12 @@ describe('exception days', () => {
   test('several picked dates are written with their mode', async () => {
     const { controller } = await renderSchedule();
 
-    await press('Add day');
-    await press('On all day', 'radio');
-    await press(/ 31 March 2027/, 'checkbox');
-    await press('Next month');
-    await press(/ 1 April 2027/, 'checkbox');
-    await press('Add 2 days');
+    await pressControl('Add day');
+    await pressControl('On all day', 'radio');
+    await pressControl(/ 31 March 2027/, 'checkbox');
+    await pressControl('Next month');
+    await pressControl(/ 1 April 2027/, 'checkbox');
+    await pressControl('Add 2 days');
     await writeChanges();
 
     expect(controller.getSchedule(1).exceptions).toEqual([
@@ -120,7 +120,7 @@ describe('exception days', () => {
   test('a date before the controller’s today cannot be picked', async () => {
     await renderSchedule();
 
-    await press('Add day');
+    await pressControl('Add day');
 
     expect(screen.getByRole('checkbox', { name: / 14 March 2027/ })).toBeDisabled();
   });
@@ -128,10 +128,10 @@ describe('exception days', () => {
   test('a 65th exception day is refused', async () => {
     await renderSchedule({ exceptions: createExceptions(63) });
 
-    await press('Add day');
-    await press(/ 30 March 2027/, 'checkbox');
-    await press(/ 31 March 2027/, 'checkbox');
-    await press('Add 2 days');
+    await pressControl('Add day');
+    await pressControl(/ 30 March 2027/, 'checkbox');
+    await pressControl(/ 31 March 2027/, 'checkbox');
+    await pressControl('Add 2 days');
 
     expect(screen.getByText(/at most 64 exception days/)).toBeOnTheScreen();
   });
@@ -140,10 +140,10 @@ describe('exception days', () => {
 describe('the draft', () => {
   async function deleteSlotAndException() {
     const environment = await renderSchedule({ slots: [MORNING], exceptions: [HOLIDAY] });
-    await press(/^06:00/);
-    await press('Delete');
-    await press(/^Mon 29 Mar 2027/);
-    await press('Delete');
+    await pressControl(/^06:00/);
+    await pressControl('Delete');
+    await pressControl(/^Mon 29 Mar 2027/);
+    await pressControl('Delete');
     return environment;
   }
 
@@ -159,7 +159,7 @@ describe('the draft', () => {
   test('gives back one deleted slot', async () => {
     await deleteSlotAndException();
 
-    await press(/^Restore 06:00/);
+    await pressControl(/^Restore 06:00/);
 
     expect(screen.getByText('Write 1 change to controller')).toBeOnTheScreen();
   });
@@ -167,8 +167,8 @@ describe('the draft', () => {
   test('is discarded after a confirmation', async () => {
     await deleteSlotAndException();
 
-    await press('Discard changes');
-    await press('Discard');
+    await pressControl('Discard changes');
+    await pressControl('Discard');
 
     expect(screen.queryByText('To delete')).not.toBeOnTheScreen();
   });
@@ -176,7 +176,7 @@ describe('the draft', () => {
   test('is announced from another channel', async () => {
     await deleteSlotAndException();
 
-    await press('Hot water', 'radio');
+    await pressControl('Hot water', 'radio');
 
     expect(screen.getByText('Not written yet: Heating')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { countRequests } from '@tests/services/deviceLink/linkHarness';
 import { renderControllerTab } from '@tests/support/controllerTabs';
-import { advanceTime, press, setPhoneState } from '@tests/support/renderApp';
+import { advanceTime, pressControl, setPhoneState } from '@tests/support/renderApp';
 import { addSlot, renderSchedule } from '@tests/support/scheduleSteps';
 
 const DRAFT_SLOT = { weekday: 1, start: '08:00', end: '12:00' };
@@ -19,7 +19,7 @@ describe('a write', () => {
   test('removes the marks', async () => {
     await renderDraft();
 
-    await press(WRITE_LABEL);
+    await pressControl(WRITE_LABEL);
 
     expect(screen.queryByText('Not written')).not.toBeOnTheScreen();
   });
@@ -39,9 +39,9 @@ describe('a write', () => {
     const { controller } = await renderDraft();
     controller.setMode('refusing');
 
-    await press(WRITE_LABEL);
+    await pressControl(WRITE_LABEL);
     expect(screen.getByText('Schedule not written')).toBeOnTheScreen();
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Not written')).toBeOnTheScreen();
   });
@@ -49,11 +49,11 @@ describe('a write', () => {
   async function writeWithoutResponse(mode) {
     const { controller } = await renderDraft();
     controller.setMode(mode);
-    await press(WRITE_LABEL);
+    await pressControl(WRITE_LABEL);
     controller.setMode('normal');
     await advanceTime(7000);
     expect(screen.getByText('Write not confirmed')).toBeOnTheScreen();
-    await press('Close');
+    await pressControl('Close');
     return controller;
   }
 
@@ -67,7 +67,7 @@ describe('a write', () => {
   test('that never arrived can be sent again after the reconnection', async () => {
     const controller = await writeWithoutResponse('unreachable');
 
-    await press(WRITE_LABEL);
+    await pressControl(WRITE_LABEL);
 
     expect(controller.getSchedule(1).slots).toEqual([DRAFT_SLOT]);
   });
@@ -77,7 +77,7 @@ describe('a conflict', () => {
   async function writeOverChangedSchedule() {
     const { controller } = await renderDraft();
     controller.setSchedule(1, { slots: [OTHER_SLOT] });
-    await press(WRITE_LABEL);
+    await pressControl(WRITE_LABEL);
     return controller;
   }
 
@@ -91,7 +91,7 @@ describe('a conflict', () => {
   test('can end with the user’s version', async () => {
     const controller = await writeOverChangedSchedule();
 
-    await press('Write my version');
+    await pressControl('Write my version');
 
     expect(controller.getSchedule(1).slots).toEqual([DRAFT_SLOT]);
   });
@@ -99,7 +99,7 @@ describe('a conflict', () => {
   test('can end with the controller’s version', async () => {
     await writeOverChangedSchedule();
 
-    await press('Keep the controller’s');
+    await pressControl('Keep the controller’s');
 
     expect(screen.getByRole('radio', { name: 'Monday, No slots' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Wednesday, 05:00 – 07:00' })).toBeOnTheScreen();
@@ -110,7 +110,7 @@ describe('a conflict', () => {
     controller.setSchedule(1, { slots: [{ ...OTHER_SLOT, end: '09:00' }] });
     await advanceTime(15_000);
 
-    await press('Write my version');
+    await pressControl('Write my version');
 
     expect(screen.getByText('Controller: 05:00 – 09:00 Yours: No slots')).toBeOnTheScreen();
   });
@@ -144,15 +144,15 @@ describe('a channel that the controller removes', () => {
   test('disappears when its draft is discarded', async () => {
     await removeChannel(await renderDraft());
 
-    await press('Discard changes');
-    await press('Discard');
+    await pressControl('Discard changes');
+    await pressControl('Discard');
 
     expect(screen.queryByRole('radio', { name: 'Heating' })).not.toBeOnTheScreen();
   });
 
   test('closes its open sheet, so that the edit goes to no other channel', async () => {
     const environment = await renderSchedule();
-    await press('Add slot');
+    await pressControl('Add slot');
 
     await removeChannel(environment);
 
@@ -182,7 +182,7 @@ describe('without IP', () => {
   test('a Bluetooth session offers the switch to IP, which reads the schedule', async () => {
     await renderSchedule({ slots: [DRAFT_SLOT] }, { device: { transport: 'ble' } });
 
-    await press('Switch to IP');
+    await pressControl('Switch to IP');
 
     expect(await screen.findByText('08:00 – 12:00')).toBeOnTheScreen();
   });

@@ -4,15 +4,15 @@ import { openAirHandler } from '@tests/support/pointActions';
 import {
   advanceTime,
   fillField,
-  press,
+  pressControl,
   renderApp,
   renderSampleApp,
   setPhoneState,
 } from '@tests/support/renderApp';
 
 async function openDeviceDetails() {
-  await press('Session menu');
-  await press('Device details');
+  await pressControl('Session menu');
+  await pressControl('Device details');
 }
 
 test('Device details shows the identity and what the model offers', async () => {
@@ -46,22 +46,22 @@ test('a device on both transports switches to Bluetooth', async () => {
   await renderSampleApp({ deviceName: 'Roof chillers' });
   await openDeviceDetails();
 
-  await press('Switch to Bluetooth');
-  await press('Back');
+  await pressControl('Switch to Bluetooth');
+  await pressControl('Back');
 
   expect(await screen.findByText('IO-64E · Bluetooth · Connected')).toBeOnTheScreen();
 });
 
 test('switching to IP asks for the address when it is not known', async () => {
   await renderApp();
-  await press('Scan Bluetooth');
-  await press(new RegExp(SAMPLE_SERIALS.chillers));
+  await pressControl('Scan Bluetooth');
+  await pressControl(new RegExp(SAMPLE_SERIALS.chillers));
   await openDeviceDetails();
 
-  await press('Switch to IP');
+  await pressControl('Switch to IP');
   await fillField('IP address', '192.168.1.61');
-  await press('Test and save');
-  await press('Back');
+  await pressControl('Test and save');
+  await pressControl('Back');
 
   expect(await screen.findByText('IO-64E · 192.168.1.61 · Connected')).toBeOnTheScreen();
 });
@@ -69,8 +69,8 @@ test('switching to IP asks for the address when it is not known', async () => {
 test('Disconnect closes the link and offers to connect again', async () => {
   const { bleManager } = await openAirHandler();
 
-  await press('Session menu');
-  await press('Disconnect');
+  await pressControl('Session menu');
+  await pressControl('Disconnect');
 
   expect(bleManager.listConnectedIds()).toEqual([]);
   expect(screen.getByRole('button', { name: 'Connect' })).toBeOnTheScreen();
@@ -82,9 +82,9 @@ test('a changed password is asked for, and the session resumes', async () => {
   act(() => module.reboot());
   await advanceTime(2000);
 
-  await press('Enter password');
+  await pressControl('Enter password');
   await fillField('Password', 'changed');
-  await press('Connect');
+  await pressControl('Connect');
 
   expect(await screen.findByText('IO-16 · Bluetooth · Connected')).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ test('Bluetooth switched off is named as the cause', async () => {
 test('off Wi-Fi, a screen that needs IP does not offer Bluetooth', async () => {
   await renderSampleApp({ deviceName: 'Boiler room', phone: { isWifiOn: false } });
 
-  await press('Schedule', 'tab');
+  await pressControl('Schedule', 'tab');
 
   expect(screen.getByRole('button', { name: 'Try anyway' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Switch to Bluetooth' })).toBeNull();

@@ -3,7 +3,7 @@ import { darkColors } from '@themes/tokens';
 import {
   fillField,
   openDevice,
-  press,
+  pressControl,
   renderApp,
   renderSampleApp,
   restartApp,
@@ -12,20 +12,20 @@ import {
 
 async function renderSettings() {
   const environment = await renderSampleApp();
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
   return environment;
 }
 
 async function saveInitials(text) {
-  await press(/^Initials/);
+  await pressControl(/^Initials/);
   await fillField('Initials', text);
-  await press('Save');
+  await pressControl('Save');
 }
 
 async function restartIntoReport(environment) {
   await restartApp(environment);
   await openDevice('AHU 1 panel');
-  await press('Report');
+  await pressControl('Report');
 }
 
 test.each([
@@ -41,14 +41,14 @@ test.each([
 test('the language applies at once', async () => {
   await renderSettings();
 
-  await press('Italiano', 'radio');
+  await pressControl('Italiano', 'radio');
 
   expect(screen.getByText('Lingua')).toBeOnTheScreen();
 });
 
 test('the language is remembered', async () => {
   const environment = await renderSettings();
-  await press('Italiano', 'radio');
+  await pressControl('Italiano', 'radio');
 
   await restartApp(environment);
 
@@ -58,14 +58,14 @@ test('the language is remembered', async () => {
 test('the appearance applies at once', async () => {
   await renderSettings();
 
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
 
   expect(screen.getByText('English')).toHaveStyle({ color: darkColors.text });
 });
 
 test('the appearance is remembered', async () => {
   const environment = await renderSettings();
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
 
   await restartApp(environment);
 
@@ -91,7 +91,7 @@ test('initials of more than 6 characters are refused', async () => {
 
 test('the export format is remembered and selected in a report', async () => {
   const environment = await renderSettings();
-  await press(/CSV/, 'radio');
+  await pressControl(/CSV/, 'radio');
 
   await restartIntoReport(environment);
 
@@ -102,10 +102,10 @@ test('a setting that cannot be stored is reported and not applied', async () => 
   const environment = await renderSettings();
   await setPhoneState(environment, { isDiskFull: true });
 
-  await press('Italiano', 'radio');
+  await pressControl('Italiano', 'radio');
 
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
-  await press('Close');
+  await pressControl('Close');
   expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
 });
 

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { forceHeatingPump, makeUnreachable } from '@tests/support/pointActions';
-import { advanceTime, fillField, press, renderApp } from '@tests/support/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from '@tests/support/renderApp';
 
 const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
 
@@ -12,7 +12,7 @@ beforeEach(() => announce.mockClear());
 
 test('VoiceOver reads the error of a field', async () => {
   await renderApp();
-  await press('Add by IP');
+  await pressControl('Add by IP');
 
   await fillField('IP address', '300.1.1.1');
 
@@ -27,9 +27,9 @@ test('VoiceOver reads the title of a sheet', async () => {
 
 test('VoiceOver reads a toast', async () => {
   await forceHeatingPump();
-  await press('Back');
+  await pressControl('Back');
 
-  await press('Release all');
+  await pressControl('Release all');
 
   expect(listAnnouncements('Outputs released')).toHaveLength(1);
 });

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { openAirHandler } from '@tests/support/pointActions';
-import { advanceTime, fillField, press, renderApp } from '@tests/support/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from '@tests/support/renderApp';
 
 async function openInitialsSheet() {
   await renderApp();
-  await press('Settings', 'tab');
-  await press(/^Initials/);
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Initials/);
 }
 
 async function pressOutsideSheet() {
@@ -22,11 +22,11 @@ test('an open sheet hides the app from screen readers', async () => {
 
 test('a question hides the sheet below it from screen readers', async () => {
   await openAirHandler();
-  await press('Report');
-  await press('Export');
-  await press(/^Earlier reports/);
+  await pressControl('Report');
+  await pressControl('Export');
+  await pressControl(/^Earlier reports/);
 
-  await press(/^Delete PDF/);
+  await pressControl(/^Delete PDF/);
 
   expect(screen.getByText('Delete this report?')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Share PDF/ })).toBeNull();
@@ -35,7 +35,7 @@ test('a question hides the sheet below it from screen readers', async () => {
 test('closing the sheet shows the app to screen readers again', async () => {
   await openInitialsSheet();
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(screen.getByRole('tab', { name: 'Devices' })).toBeOnTheScreen();
 });
@@ -65,11 +65,11 @@ test('a tap outside keeps typed text', async () => {
 
 test('a question closes the keyboard of the form behind it', async () => {
   await renderApp();
-  await press('Add by IP');
+  await pressControl('Add by IP');
   await fillField('IP address', '192.168');
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   dismissKeyboard.mockRestore();

@@ -11,7 +11,7 @@ import {
   fillField,
   launchApp,
   openDevice,
-  press,
+  pressControl,
   setPhoneState,
 } from '@tests/support/renderApp';
 
@@ -35,25 +35,25 @@ async function openController(deviceOptions) {
   });
   await launchApp(environment);
   await openDevice('Plant');
-  const loadStoredDevice = () => createRepositories(services).devices.load(deviceId);
+  const loadStoredDevice = () => createRepositories(services).devices.loadRecord(deviceId);
   return { ...environment, controller, loadStoredDevice };
 }
 
 async function openWifiSetup(deviceOptions) {
   const environment = await openController(deviceOptions);
-  await press('Session menu');
-  await press('Wi-Fi setup');
+  await pressControl('Session menu');
+  await pressControl('Wi-Fi setup');
   return environment;
 }
 
 /** Returns once the controller has accepted the settings. */
 async function pressSend() {
-  await press('Send to controller');
+  await pressControl('Send to controller');
   await advanceTime(1_000);
 }
 
 async function sendSettings(ssid = 'Plant-Room', password = PASSWORD) {
-  await press(new RegExp(ssid));
+  await pressControl(new RegExp(ssid));
   await fillField('Wi-Fi password', password);
   await pressSend();
 }
@@ -64,7 +64,7 @@ async function joinNetwork(ssid, password) {
 }
 
 async function sendHiddenSettings(ssid, password = PASSWORD) {
-  await press(/Hidden network/);
+  await pressControl(/Hidden network/);
   await fillField('Network name (SSID)', ssid);
   await fillField('Wi-Fi password', password);
   await pressSend();
@@ -83,7 +83,7 @@ test('one tap continues to the dashboard over IP', async () => {
   await openWifiSetup();
   await joinNetwork();
 
-  await press('Continue over IP');
+  await pressControl('Continue over IP');
 
   expect(await screen.findByText(`FC-100 · ${DHCP_IP} · Connected`)).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
@@ -122,7 +122,7 @@ test('a name over 32 bytes is refused before anything is sent', async () => {
 test('an open network is joined without a password', async () => {
   await openWifiSetup();
 
-  await press(/Visitors/);
+  await pressControl(/Visitors/);
   await pressSend();
   await advanceTime(JOIN_MS);
 
@@ -152,7 +152,7 @@ test('a network that gives no address is joined with a static one', async () => 
   await joinNetwork('BMS-Static', 'static-only');
   expect(screen.getByText('No address received')).toBeOnTheScreen();
 
-  await press('Static', 'radio');
+  await pressControl('Static', 'radio');
   await fillField('IP address', '192.168.1.90');
   await fillField('Gateway', '192.168.1.1');
   await pressSend();
@@ -184,7 +184,7 @@ test('refused pairing sends nothing', async () => {
 
 test('a double tap sends the settings once', async () => {
   const { controller } = await openWifiSetup();
-  await press(/Visitors/);
+  await pressControl(/Visitors/);
 
   const button = screen.getByRole('button', { name: 'Send to controller' });
   fireEvent.press(button);
@@ -196,9 +196,9 @@ test('a double tap sends the settings once', async () => {
 
 test('a pairing dialog that moves the app to the background does not stop the join', async () => {
   const environment = await openWifiSetup();
-  await press(/Visitors/);
+  await pressControl(/Visitors/);
 
-  await press('Send to controller');
+  await pressControl('Send to controller');
   await setPhoneState(environment, { appState: 'background' });
   await advanceTime(50_000);
   await setPhoneState(environment, { appState: 'active' });
@@ -234,10 +234,10 @@ test('after a long Bluetooth loss the outcome is unknown until the reconnect', a
 test('an earlier join does not count for settings that never arrived', async () => {
   const { controller } = await openWifiSetup();
   await joinNetwork();
-  await press('Stay on Bluetooth');
-  await press('Session menu');
-  await press('Wi-Fi setup');
-  await press(/Plant-Room/);
+  await pressControl('Stay on Bluetooth');
+  await pressControl('Session menu');
+  await pressControl('Wi-Fi setup');
+  await pressControl(/Plant-Room/);
   await fillField('Wi-Fi password', 'another-password');
 
   fireEvent.press(screen.getByRole('button', { name: 'Send to controller' }));
@@ -254,27 +254,27 @@ test('an earlier join does not count for settings that never arrived', async () 
 test('an IP session is offered the switch to Bluetooth', async () => {
   await openWifiSetup({ ip: '192.168.1.50' });
 
-  await press('Switch to Bluetooth');
+  await pressControl('Switch to Bluetooth');
 
   expect(await screen.findByText('Plant-Room')).toBeOnTheScreen();
 });
 
 test('leaving with a typed password asks first', async () => {
   await openWifiSetup();
-  await press(/Plant-Room/);
+  await pressControl(/Plant-Room/);
   await fillField('Wi-Fi password', PASSWORD);
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
 });
 
 test('leaving during a join still stores the address', async () => {
   const { loadStoredDevice } = await openWifiSetup();
-  await press(/Visitors/);
+  await pressControl(/Visitors/);
   await pressSend();
 
-  await press('Back');
+  await pressControl('Back');
   await advanceTime(JOIN_MS);
 
   expect(await loadStoredDevice()).toMatchObject({ ip: DHCP_IP });
@@ -294,10 +294,10 @@ test('the current network leads to an address that the phone has not stored', as
   await openWifiSetup({ joinDurationMs: 60_000 });
   await sendSettings();
   await advanceTime(61_000);
-  await press('Change');
+  await pressControl('Change');
 
-  await press(new RegExp(DHCP_IP));
-  await press('Continue over IP');
+  await pressControl(new RegExp(DHCP_IP));
+  await pressControl('Continue over IP');
 
   expect(await screen.findByText(`FC-100 · ${DHCP_IP} · Connected`)).toBeOnTheScreen();
 });
@@ -306,7 +306,7 @@ describe('the dashboard', () => {
   test('of a controller without an address leads to Wi-Fi setup', async () => {
     await openController();
 
-    await press('Set up Wi-Fi');
+    await pressControl('Set up Wi-Fi');
 
     expect(await screen.findByText('Plant-Room')).toBeOnTheScreen();
   });

@@ -1,14 +1,14 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 
-/** Passes each notified fragment to `intercept(fragment, deliver)`. Call it before connecting. */
+/** Passes each notified fragment to `intercept(fragment, deliverFragment)`. Call it before connecting. */
 export function interceptNotifications(bleManager, intercept) {
   const monitor = bleManager.monitorCharacteristicForDevice;
   bleManager.monitorCharacteristicForDevice = (bleId, serviceUuid, uuid, listener) =>
     monitor(bleId, serviceUuid, uuid, (error, characteristic) => {
       if (error) listener(error, null);
       else {
-        const deliver = (bytes) => listener(null, { value: fromByteArray(bytes) });
-        intercept(toByteArray(characteristic.value), deliver);
+        const deliverFragment = (bytes) => listener(null, { value: fromByteArray(bytes) });
+        intercept(toByteArray(characteristic.value), deliverFragment);
       }
     });
 }

@@ -76,8 +76,8 @@ test('a declared length above 256 KiB is refused before the body arrives', async
 
 test('the preview saves a simulator that listens on loopback', async () => {
   const port = await startSimulator(site.getDevice(SAMPLE_SERIALS.chillers));
-  const { runtime, kill } = await createAppProcess({ site, disk: createMemoryDisk() });
-  stopCallbacks.push(kill);
+  const { runtime, killProcess } = await createAppProcess({ site, disk: createMemoryDisk() });
+  stopCallbacks.push(killProcess);
   await saveDevice(runtime, { endpoint: { transport: 'ip', ip: LOOPBACK_IP, port } });
   expect(runtime.repositories.devices.findBySerial(SAMPLE_SERIALS.chillers)).toMatchObject({
     port,

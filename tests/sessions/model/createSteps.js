@@ -42,13 +42,13 @@ export function createSteps({ harness, modules, restartApp, checkRead }) {
       [module.analogChannel, 200],
     ]);
     const durationSeconds = select([60, 900, null]);
-    startCommand(module, (session) => session.force(channel, rawValue, durationSeconds));
+    startCommand(module, (session) => session.forceOutput(channel, rawValue, durationSeconds));
   }
 
   function releaseOutput(module, select) {
     const channel = select([module.digitalChannel, module.analogChannel]);
     const includeForeign = select([false, true]);
-    startCommand(module, (session) => session.release(channel, { includeForeign }));
+    startCommand(module, (session) => session.releaseOutput(channel, { includeForeign }));
   }
 
   function changeTransport(module, select) {
@@ -57,7 +57,7 @@ export function createSteps({ harness, modules, restartApp, checkRead }) {
     const transport = select(['ble', 'ip']);
     startCommand(module, async (session) => {
       await switchTransport(harness.runtime, harness.getId(module.device), transport);
-      await session.connect();
+      await session.connectDevice();
     });
   }
 
@@ -75,7 +75,7 @@ export function createSteps({ harness, modules, restartApp, checkRead }) {
       module.device.setIp(module.initialIp);
       module.device.setPassword(module.initialPassword);
       getSession(module)
-        .connect()
+        .connectDevice()
         .catch(() => {});
     }
     return advanceTime(300);
@@ -86,7 +86,7 @@ export function createSteps({ harness, modules, restartApp, checkRead }) {
     release: [8, releaseOutput],
     releaseAll: [2, (module) => startCommand(module, (session) => session.releaseAll())],
     read: [8, checkRead],
-    disconnect: [1, (module) => startCommand(module, (session) => session.disconnect())],
+    disconnect: [1, (module) => startCommand(module, (session) => session.disconnectDevice())],
     changeTransport: [2, changeTransport],
 
     advanceBriefly: [22, (module, select) => advanceTime(select([1, 10, 25, 60, 200]))],

@@ -57,7 +57,7 @@ async function runRandomSteps(seed) {
   /** Two modules have an open screen, and two have only the status check. */
   function openSessions() {
     const sessions = modules.map(({ device }) => harness.getSession(device));
-    sessions.forEach((session) => session.connect().catch(() => {}));
+    sessions.forEach((session) => session.connectDevice().catch(() => {}));
     const stopFunctions = [
       sessions[0].startPolling(() => sessions[0].readPoint(modules[0].analogChannel), 1000),
       sessions[2].startPolling(sessions[2].readPoints, 5000),
@@ -79,10 +79,10 @@ async function runRandomSteps(seed) {
   const weightedNames = Object.keys(steps).flatMap((name) => Array(steps[name][0]).fill(name));
 
   for (const [stepIndex, numbers] of sampleRandomNumbers(seed).entries()) {
-    const select = (options) => options[numbers.pop() % options.length];
-    const name = select(weightedNames);
+    const selectOption = (options) => options[numbers.pop() % options.length];
+    const name = selectOption(weightedNames);
     stepLabel = `step=${stepIndex} (${name})`;
-    await steps[name][1](select(modules), select);
+    await steps[name][1](selectOption(modules), selectOption);
     checkForcesAndWrites();
     for (const module of modules) {
       reportViolations(module, module.listAgeViolations(getState(module)));
